@@ -1,0 +1,3 @@
+export function createClockService() {
+  return { now: () => Date.now() };
+}
