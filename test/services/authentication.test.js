@@ -1,0 +1,40 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+
+import { createAuthenticationService } from '../../src/services/authentication';
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_STRONG: 3 },
+  authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
+}));
+
+const authentication = createAuthenticationService();
+
+test.each([
+  ['NONE', false],
+  ['SECRET', true],
+  ['BIOMETRIC_STRONG', true],
+])('at security level %s, canAuthenticate is %s', async (level, expected) => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel[level]);
+  expect(await authentication.canAuthenticate()).toBe(expected);
+});
+
+test('prompts with the message and reports success', async () => {
+  authenticateAsync.mockResolvedValue({ success: true });
+  expect(await authentication.authenticate('Unlock Tarn')).toBe('success');
+  expect(authenticateAsync).toHaveBeenCalledWith({ promptMessage: 'Unlock Tarn' });
+});
+
+test.each([
+  ['user_cancel', 'cancelled'],
+  ['system_cancel', 'cancelled'],
+  ['app_cancel', 'cancelled'],
+  ['not_enrolled', 'unavailable'],
+  ['passcode_not_set', 'unavailable'],
+  ['not_available', 'failed'],
+  ['lockout', 'failed'],
+  ['unknown', 'failed'],
+])('reports error %s as %s', async (error, expected) => {
+  authenticateAsync.mockResolvedValue({ success: false, error });
+  expect(await authentication.authenticate('Unlock Tarn')).toBe(expected);
+});
