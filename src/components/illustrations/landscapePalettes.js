@@ -1,8 +1,8 @@
-import { dimPanoramaPalette } from './dimPalette';
+import { dimPalette } from './dimPalette';
 
 const LANDSCAPE_PALETTES = {
   morning: {
-    glow: ['#A9C4F5', '#FFDDB8'],
+    glow: ['#C9B8F5', '#FFD6B0'],
     range: '#77AEE3',
     peak: '#8FC0EE',
     shade: '#2456A6',
@@ -10,9 +10,10 @@ const LANDSCAPE_PALETTES = {
     hill: '#468FD2',
     shore: '#2472B8',
     tree: '#11508F',
-    water: ['#FBE6D4', '#B4E0FA'],
+    water: ['#FFE6D6', '#D3E3FB', '#B4E0FA'],
     light: '#FFE3A3',
-    accent: '#FFB199',
+    darkTint: '#8A98B8',
+    darkOverrides: { glow: ['#7A6FC0', '#F0A98E'], snow: '#EBDDE6', water: ['#6674AE', '#27508A'] },
   },
   afternoon: {
     glow: ['#4DB8F5', '#B5E8FF'],
@@ -25,7 +26,8 @@ const LANDSCAPE_PALETTES = {
     tree: '#0C5C70',
     water: ['#8FDCF7', '#C6ECFD'],
     light: '#FFE78F',
-    accent: '#F2785C',
+    darkTint: '#7A9CBC',
+    darkOverrides: { snow: '#CFE3F7', water: ['#3884B5', '#215688'] },
   },
   evening: {
     glow: ['#E58BC8', '#FFB184'],
@@ -38,7 +40,8 @@ const LANDSCAPE_PALETTES = {
     tree: '#222B6B',
     water: ['#F8B7A2', '#9B95DA'],
     light: '#FFD08A',
-    accent: '#FFB199',
+    darkTint: '#9C94AE',
+    darkOverrides: { glow: ['#A04FA0', '#E8836B'], snow: '#E5B9C4', water: ['#8D5885', '#363874'] },
   },
   night: {
     glow: ['#2F68B5', '#4F86CB'],
@@ -51,12 +54,12 @@ const LANDSCAPE_PALETTES = {
     tree: '#0B2149',
     water: ['#3568A8', '#1B4680'],
     light: '#FFEBB8',
-    accent: '#FFB199',
+    darkTint: '#DCDCDC',
+    darkOverrides: { snow: '#A9C2E4' },
   },
 };
 
 export function getLandscapePalette(timeOfDay, isDark) {
   const palette = LANDSCAPE_PALETTES[timeOfDay];
-  if (!isDark) return palette;
-  return dimPanoramaPalette(palette, timeOfDay === 'night' ? 0.28 : 0.5);
+  return isDark ? dimPalette(palette) : palette;
 }

@@ -8,12 +8,13 @@ import { Cloud, Moon, Peak, Pines, Ripples, Stars, Sun } from './shapes';
 /** Draws the sun (the moon if `isDark`) at `sunPosition`, an optional [x, y]. */
 export function SpotSky({ palette, isDark, sunPosition }) {
   const [x, y] = sunPosition ?? [];
+  const isSunOnLeft = Boolean(sunPosition) && x < 100;
   return (
     <>
       <GradientPath d="M0 0h200v150H0z" colors={palette.sky} />
-      {isDark && <Stars x={96} y={32} scale={1.2} color={palette.snow} />}
+      {isDark && <Stars x={98} y={24} scale={1.1} color={palette.snow} />}
       {!isDark && (
-        <Cloud x={x < 100 ? 160 : 38} y={62} scale={0.75} color={palette.snow} opacity={0.8} />
+        <Cloud x={isSunOnLeft ? 132 : 56} y={36} scale={0.7} color={palette.snow} opacity={0.75} />
       )}
       {sunPosition && isDark && <Moon x={x} y={y} scale={0.9} color={palette.light} />}
       {sunPosition && !isDark && <Sun x={x} y={y} radius={14} color={palette.light} />}

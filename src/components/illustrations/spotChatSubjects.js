@@ -19,9 +19,9 @@ export function Conversation({ palette }) {
       <SpeechBubble x={80} y={80} scale={1.05} color={palette.violet}>
         <Stroke d="M-16 0h.1M0 0h.1M16 0h.1" color={palette.paper} width={9} />
       </SpeechBubble>
-      <Rect x={88} y={102} width={68} height={46} rx={20} fill={palette.paper} />
-      <RoundedPath d="M143 142l4 14-18-11z" color={palette.paper} radius={2} />
-      <Heart x={122} y={126} scale={1.15} color={palette.pink} />
+      <Rect x={88} y={102} width={68} height={46} rx={20} fill={palette.gold} />
+      <RoundedPath d="M143 142l4 14-18-11z" color={palette.gold} radius={2} />
+      <Heart x={122} y={126} scale={1.15} color={palette.coralShade} />
     </>
   );
 }
@@ -29,6 +29,7 @@ export function Conversation({ palette }) {
 export function SleepingBubble({ palette }) {
   return (
     <>
+      <SpeechBubble x={96} y={114} scale={1.25} rotation={-5} color={palette.violet} />
       <SpeechBubble x={94} y={110} scale={1.25} rotation={-5} color={palette.paper}>
         <Stroke d="M-20-3q6 6 12 0M8-3q6 6 12 0M-3 11h6" color={palette.ink} width={2.2} />
         <Stroke d="M-24 8h3m42 0h3" color={palette.pink} width={6} opacity={0.4} />
@@ -57,7 +58,7 @@ export function TwoFriends({ palette }) {
       <Heart x={100} y={57} scale={1.2} color={palette.pink} />
       <Rect x={75} y={106} width={10} height={14} fill={palette.woodShade} />
       <Circle cx={80} cy={97} r={14} fill={palette.woodShade} />
-      <Path d="M65 99c-8-26 36-28 29-2-6 10-22 12-29 2z" fill={palette.ink} />
+      <Path d="M66 103c-12-30 40-30 28 0-7 9-21 9-28 0z" fill={palette.ink} />
       <Path d="M57 160l2-26q2-19 21-19t21 19l2 26z" fill={palette.blue} />
       <Path d="M100 160l1-22q2-18 19-18t20 18l2 22z" fill={palette.gold} />
       <Circle cx={115} cy={105} r={13} fill={palette.skin} />

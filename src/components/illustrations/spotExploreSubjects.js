@@ -28,7 +28,7 @@ export function Backpack({ palette }) {
 export function CareKit({ palette }) {
   return (
     <>
-      <Stroke d="M74 98V88q0-8 8-8h20q8 0 8 8v10" color={palette.ink} width={6} />
+      <Stroke d="M74 98V88q0-8 8-8h20q8 0 8 8v10" color={palette.metal} width={6} />
       <Rect x={46} y={96} width={92} height={68} rx={13} fill={palette.pinkShade} />
       <Path d="M46 124v-15a13 13 0 0 1 13-13h66a13 13 0 0 1 13 13v15z" fill={palette.pink} />
       <Stroke d="M60 120v8m64-8v8" color={palette.gold} width={6} />
@@ -50,7 +50,7 @@ export function BreathingSun({ palette }) {
       <Stroke d="M-22 9h3m38 0h3" color={palette.coral} width={7} opacity={0.5} />
       <Stroke
         d="M-80 8h24a7 7 0 1 0-7-8m-9 17h26M44-8h22a7 7 0 1 0-7-8M46 1h30"
-        color={palette.teal}
+        color={palette.metal}
         width={3}
       />
     </Group>
@@ -104,7 +104,7 @@ export function TrailMap({ palette }) {
         strokeDasharray="3 6.5"
       />
       <Circle cx={-38} cy={24} r={5} fill={palette.blue} />
-      <Flag x={30} y={-14} scale={2} color={palette.coral} poleColor={palette.ink} />
+      <Flag x={30} y={-14} scale={2} color={palette.coral} poleColor={palette.woodShade} />
     </Group>
   );
 }
@@ -128,7 +128,7 @@ export function MountainLake({ palette }) {
         color={palette.tree}
       />
       <Ripples x={62} y={160} color={palette.snow} opacity={0.8} />
-      <Birds x={108} y={44} color={palette.blue} />
+      <Birds x={112} y={50} color={palette.metal} />
       <Sailboat x={122} y={164} scale={1.1} color={palette.coral} sailColor={palette.paper} />
     </>
   );
@@ -142,14 +142,14 @@ export function FallenCairn({ palette }) {
         <Rect x={-29} y={-12} width={58} height={24} rx={12} fill={palette.blue} />
       </Group>
       <Group x={87} y={105} rotation={7}>
-        <Rect x={-21} y={-10} width={42} height={20} rx={10} fill={palette.paper} />
+        <Rect x={-21} y={-10} width={42} height={20} rx={10} fill={palette.teal} />
       </Group>
       <Group x={143} y={156} rotation={-28}>
         <Rect x={-14} y={-8} width={28} height={17} rx={8.5} fill={palette.coral} />
       </Group>
       <Stroke
         d="M96 84c24-16 48 10 48 52"
-        color={palette.coralShade}
+        color={palette.metal}
         width={2.5}
         strokeDasharray="1 7"
       />

@@ -35,7 +35,7 @@ export function Magnifier({ palette }) {
     <Group x={92} y={96}>
       <Stroke d="M26 26l14 14" color={palette.blueShade} width={8} />
       <Stroke d="M38 38l20 20" color={palette.coral} width={14} />
-      <Circle r={37} fill={palette.paper} fillOpacity={0.9} stroke={palette.blue} strokeWidth={9} />
+      <Circle r={37} fill={palette.paper} stroke={palette.blue} strokeWidth={9} />
       <Stroke d="M-26-6a27 27 0 0 1 14-18" color={palette.paperShade} width={4} />
       <Stroke
         d="M-9-8C-9-20 10-20 10-8 10-1 0-1 0 7m0 11v.1"
@@ -52,7 +52,7 @@ export function Calendar({ palette }) {
       <Rect x={-43} y={-43} width={90} height={92} rx={11} fill={palette.line} />
       <Rect x={-46} y={-46} width={90} height={92} rx={11} fill={palette.paper} />
       <Path d="M-46-22v-13a11 11 0 0 1 11-11h68a11 11 0 0 1 11 11v13z" fill={palette.coral} />
-      <Stroke d="M-24-52v13m46-13v13" color={palette.ink} width={5} />
+      <Stroke d="M-24-52v13m46-13v13" color={palette.metal} width={5} />
       <Stroke
         d="M-30-7h.1M9-7h.1M28-7h.1M-11 12h.1M-30 31h.1M-11 31h.1M9 31h.1M28 31h.1M28 12h.1"
         color={palette.paperShade}
@@ -74,8 +74,8 @@ export function GrowthChart({ palette }) {
       <Rect x={126} y={94} width={20} height={70} rx={6} fill={palette.coral} />
       <Stroke d="M60 137v8m24-28v8m24 2v8m24-34v8" color={palette.paper} width={3} opacity={0.45} />
       <Sprout x={136} y={93} scale={1.4} color={palette.green} />
-      <Stroke d="M64 112l24-24 24 12" color={palette.paper} width={3} />
-      <Stroke d="M64 112h.1M88 88h.1M112 100h.1" color={palette.blue} width={9} />
+      <Stroke d="M64 116l24-20 24 10" color={palette.metal} width={2} />
+      <Stroke d="M64 116h.1M88 96h.1M112 106h.1" color={palette.metal} width={8} />
     </>
   );
 }
@@ -89,7 +89,7 @@ export function Easel({ palette }) {
       <Stroke d="M70 104c8-30 20-26 18-12s10 16 18 6" color={palette.pink} width={6} />
       <Stroke d="M70 119q10-7 20-2t20-1 20-2" color={palette.teal} width={6} />
       <Stroke d="M54 134h92M90 60h20" color={palette.wood} width={7} />
-      <Group x={146} y={164} rotation={12}>
+      <Group x={150} y={164}>
         <Stroke d="M0-14v-24" color={palette.woodShade} width={3.5} />
         <Path d="M0-36c-8-3-3-12 2-16 0 6 6 13-2 16z" fill={palette.pink} />
         <Rect x={-9} y={-18} width={18} height={20} rx={4} fill={palette.blue} />
@@ -101,7 +101,7 @@ export function Easel({ palette }) {
 export function Padlock({ palette }) {
   return (
     <>
-      <Stroke d="M77 104V84a23 23 0 0 1 46 0v20" color={palette.blueShade} width={11} />
+      <Stroke d="M77 104V84a23 23 0 0 1 46 0v20" color={palette.metal} width={11} />
       <Stroke d="M77 84a23 23 0 0 1 14-21" color={palette.paper} width={3} opacity={0.4} />
       <Rect x={60} y={98} width={80} height={66} rx={16} fill={palette.goldShade} />
       <Rect x={60} y={98} width={73} height={61} rx={16} fill={palette.gold} />

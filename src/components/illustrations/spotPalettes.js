@@ -1,10 +1,9 @@
-import { dimPalette } from './dimPalette';
-
 const OBJECT_COLORS = {
   paper: '#FFFFFF',
   paperShade: '#DCE8F5',
   line: '#B4C9E0',
   ink: '#1D3A5F',
+  metal: '#34577F',
   blue: '#2F86D0',
   blueShade: '#1B65A8',
   coral: '#F58B6C',
@@ -21,19 +20,30 @@ const OBJECT_COLORS = {
   skin: '#E9B48F',
 };
 
-const DARK_OBJECT_COLORS = dimPalette(OBJECT_COLORS, 0.1);
+const DARK_OBJECT_COLORS = {
+  ...OBJECT_COLORS,
+  paper: '#E6EFFB',
+  paperShade: '#C8D9EE',
+  line: '#9DB6D6',
+  ink: '#101F3A',
+  metal: '#A9C0DE',
+  blue: '#4A9CE2',
+  blueShade: '#2F78C0',
+  violet: '#A088F0',
+  green: '#5DBE88',
+};
 
 const LIGHT_BACKDROPS = {
   blue: {
-    sky: ['#BFE5FC', '#EEF8FF'],
-    range: '#A3D4F6',
+    sky: ['#A9DAFA', '#DDF1FE'],
+    range: '#9ACEF4',
     peak: '#7FC0EF',
     hill: '#5AA9E3',
     ground: '#BDE5FB',
     tree: '#2273B6',
   },
   teal: {
-    sky: ['#BFEDE6', '#F0FBF6'],
+    sky: ['#A8E4DF', '#DDF5EC'],
     range: '#9FDDD5',
     peak: '#7BCCC6',
     hill: '#58B9B2',
@@ -41,7 +51,7 @@ const LIGHT_BACKDROPS = {
     tree: '#1B8380',
   },
   green: {
-    sky: ['#CDEEE4', '#F8FBE6'],
+    sky: ['#B6E5DA', '#E8F4D3'],
     range: '#AEDFC3',
     peak: '#8FCFB2',
     hill: '#74C297',
@@ -49,15 +59,15 @@ const LIGHT_BACKDROPS = {
     tree: '#2C805B',
   },
   orange: {
-    sky: ['#FFDCC2', '#FFF6E6'],
-    range: '#FBCBA9',
+    sky: ['#FFCFB3', '#FFEBCF'],
+    range: '#F9C3A0',
     peak: '#F5B496',
     hill: '#ECA083',
     ground: '#FCDDB9',
     tree: '#B9634F',
   },
   pink: {
-    sky: ['#FBD5E4', '#FFF3EE'],
+    sky: ['#F9C6DB', '#FFE6E0'],
     range: '#F5C0D5',
     peak: '#EBA8C6',
     hill: '#DE92B8',
@@ -65,7 +75,7 @@ const LIGHT_BACKDROPS = {
     tree: '#A8508A',
   },
   violet: {
-    sky: ['#DAD2FB', '#F8F1FD'],
+    sky: ['#CCC2F9', '#EEE3FB'],
     range: '#C7BCF4',
     peak: '#B0A3EC',
     hill: '#9A8CE0',
@@ -76,49 +86,49 @@ const LIGHT_BACKDROPS = {
 
 const DARK_BACKDROPS = {
   blue: {
-    sky: ['#14305A', '#27588F'],
+    sky: ['#14305A', '#3873B3'],
     range: '#1F4778',
-    peak: '#3467A3',
+    peak: '#5189C9',
     hill: '#183A68',
     ground: '#245287',
     tree: '#0E264A',
   },
   teal: {
-    sky: ['#11364A', '#226870'],
+    sky: ['#11364A', '#2F8488'],
     range: '#1A535F',
-    peak: '#2E7680',
+    peak: '#42939A',
     hill: '#144352',
     ground: '#1E5C68',
     tree: '#0B2C39',
   },
   green: {
-    sky: ['#133643', '#2A6558'],
+    sky: ['#133643', '#3C826C'],
     range: '#20524C',
-    peak: '#367564',
+    peak: '#48907A',
     hill: '#194440',
     ground: '#245A49',
     tree: '#0D2C2D',
   },
   orange: {
-    sky: ['#2B2B52', '#85545A'],
+    sky: ['#2B2B58', '#B86F66'],
     range: '#63445A',
-    peak: '#7F5868',
+    peak: '#70506E',
     hill: '#4A3650',
     ground: '#5C4054',
     tree: '#2B2340',
   },
   pink: {
-    sky: ['#2D2550', '#74406D'],
+    sky: ['#2D2550', '#9A5284'],
     range: '#583661',
-    peak: '#7A4C7E',
+    peak: '#96629A',
     hill: '#432B55',
     ground: '#55335F',
     tree: '#291D40',
   },
   violet: {
-    sky: ['#1F2458', '#484393'],
+    sky: ['#1F2458', '#6257B5'],
     range: '#38387C',
-    peak: '#5553A3',
+    peak: '#6C68BF',
     hill: '#2B2D6A',
     ground: '#3B3B82',
     tree: '#1A1C4A',

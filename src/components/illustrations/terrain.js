@@ -5,7 +5,7 @@ import { GradientPath } from './primitives';
 import { Peak, Pines, Ripples } from './shapes';
 
 // A panorama spans x = -320 to 400 and y = 0 to 130, with the shoreline at y = 100. Narrow views
-// crop its left side. Only x > 288 is drawn above y = 46, because screens put text to its left.
+// crop its left side. Above y = 46, shapes stay at x > 288, because screens put text to their left.
 const PANORAMA_VIEW_BOX = '-320 0 720 130';
 
 const MOUNTAINS_PATH =
@@ -26,9 +26,9 @@ export function HorizonGlow({ palette }) {
   const [upperColor, lowerColor] = palette.glow;
   return (
     <GradientPath
-      d="M-320 40h720v50h-720z"
+      d="M-320 42h720v54h-720z"
       colors={[upperColor, upperColor, lowerColor, lowerColor]}
-      opacities={[0, 0.3, 0.75, 1]}
+      opacities={[0, 0.3, 0.8, 1]}
     />
   );
 }

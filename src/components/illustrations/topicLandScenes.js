@@ -26,7 +26,7 @@ export function MeadowScene({ palette }) {
       <Mountains palette={palette} />
       <Hills palette={palette} />
       <GradientPath
-        d="M-320 100H0q90-8 190 0t210-4v34h-720z"
+        d="M-320 99H0q90-8 190-2t210-3v36h-720z"
         colors={[palette.shore, palette.water[1]]}
       />
       <Pines
@@ -55,7 +55,8 @@ export function MeadowScene({ palette }) {
 export function CanyonScene({ palette }) {
   return (
     <>
-      <Sun x={340} y={60} radius={15} color={palette.light} />
+      <Moon x={322} y={36} scale={0.85} color={palette.light} />
+      <Sparkle x={356} y={28} scale={0.7} color={palette.snow} />
       <RoundedPath
         d="M-320 100V74h90l14 14h90l10-20h70l12 18h60l10-18h50l10 16h26l8-22h54l10 22h50l8-12h40l14 12h70l10-12h24v28z"
         color={palette.range}
@@ -78,7 +79,7 @@ export function CanyonScene({ palette }) {
         fill={palette.shore}
       />
       <Ripples x={204} y={106} color={palette.snow} opacity={0.8} />
-      <Group x={340} y={106}>
+      <Group x={340} y={106} scale={1.3}>
         <Halo x={0} y={-9} radius={11} color={palette.accent} />
         <Path d="M0-1c-13 0-12-12-6-17l2 4q0-8 6-12c0 8 8 10 8 17Q9-1 0-1z" fill={palette.accent} />
         <Path d="M0-1c-7 0-5-8 1-12C4-8 7-1 0-1z" fill={palette.light} />
@@ -132,13 +133,13 @@ export function SummitScene({ palette }) {
     <>
       <Sun x={370} y={56} radius={13} color={palette.light} />
       <Sparkle x={304} y={30} scale={0.8} color={palette.snow} />
-      <LakeTerrain palette={palette} peak={{ x: 334, y: 34, scale: 1.05 }} />
+      <LakeTerrain palette={palette} peak={{ x: 334, y: 38, scale: 1 }} />
       <Stroke
-        d="M306 92c50-4 48-10 24-15-16-4-8-9 5-15"
+        d="M318 93c36-3 36-9 14-13-16-4-10-9 3-14"
         color={palette.light}
         strokeDasharray="2.5 4.5"
       />
-      <Flag x={334} y={36} color={palette.accent} poleColor={palette.snow} />
+      <Flag x={334} y={40} color={palette.accent} poleColor={palette.snow} />
       <Cloud x={268} y={66} scale={0.7} color={palette.snow} opacity={0.85} />
       <RightShore palette={palette} />
     </>

@@ -1,4 +1,4 @@
-import { dimPanoramaPalette } from './dimPalette';
+import { dimPalette } from './dimPalette';
 
 // White text has a contrast of at least 4.5:1 on both `sky` stops.
 const TOPIC_PALETTES = {
@@ -15,6 +15,8 @@ const TOPIC_PALETTES = {
     water: ['#92DFD8', '#CDF3EC'],
     light: '#FFF0BF',
     accent: '#F2785C',
+    darkTint: '#6E9CAC',
+    darkOverrides: { snow: '#CDEBEA', water: ['#35848F', '#1A5567'] },
   },
   fear: {
     sky: ['#232A72', '#434AA8'],
@@ -29,9 +31,11 @@ const TOPIC_PALETTES = {
     water: ['#8E96E3', '#B9C0F4'],
     light: '#FFE49A',
     accent: '#F2836B',
+    darkTint: '#9A9ABA',
+    darkOverrides: { snow: '#DAD9F7', water: ['#4A50A0', '#2C3274'] },
   },
   happiness: {
-    sky: ['#A8430E', '#BA560C'],
+    sky: ['#AD4A14', '#B45C06'],
     glow: ['#FFA63D', '#FFE29A'],
     range: '#F2AE5A',
     peak: '#F7C277',
@@ -43,6 +47,17 @@ const TOPIC_PALETTES = {
     water: ['#6FAE55', '#4F9A50'],
     light: '#FFE58A',
     accent: '#F9899E',
+    darkTint: '#B09096',
+    darkOverrides: {
+      sky: ['#3D1C3A', '#6E2F35'],
+      glow: ['#D9603F', '#F7AE5E'],
+      range: '#9C5247',
+      hill: '#54714A',
+      shore: '#38664A',
+      tree: '#123A30',
+      snow: '#FCE9D6',
+      water: ['#38664A', '#24503F'],
+    },
   },
   sadness: {
     sky: ['#2F4A73', '#4B6C9B'],
@@ -57,9 +72,11 @@ const TOPIC_PALETTES = {
     water: ['#AFCBEA', '#D5E5F6'],
     light: '#FFE6A8',
     accent: '#F7A9A8',
+    darkTint: '#8294B8',
+    darkOverrides: { snow: '#C6D6F0', water: ['#48679C', '#2B4472'] },
   },
   anger: {
-    sky: ['#73263F', '#A8423F'],
+    sky: ['#5F2F58', '#A34B48'],
     glow: ['#F0805A', '#FFC999'],
     range: '#DB8068',
     peak: '#C75F4E',
@@ -71,6 +88,17 @@ const TOPIC_PALETTES = {
     water: ['#A5D5D8', '#72B4C6'],
     light: '#FFD996',
     accent: '#FF9A5C',
+    darkTint: '#A6849C',
+    darkOverrides: {
+      sky: ['#271C40', '#522C4A'],
+      range: '#8F5059',
+      peak: '#7C4252',
+      hill: '#5E3049',
+      shore: '#41233E',
+      glow: ['#B85A66', '#EE9F78'],
+      snow: '#F0D2CB',
+      water: ['#4A6488', '#2D4066'],
+    },
   },
   relationships: {
     sky: ['#75265F', '#A83F76'],
@@ -85,6 +113,8 @@ const TOPIC_PALETTES = {
     water: ['#F3B5C6', '#FAD8E0'],
     light: '#FFDF9E',
     accent: '#7FD6CC',
+    darkTint: '#9C80AC',
+    darkOverrides: { glow: ['#B84A8C', '#E58FA0'], snow: '#F3D5E6', water: ['#8F4C82', '#572C62'] },
   },
   trauma: {
     sky: ['#17493F', '#2A705B'],
@@ -99,12 +129,14 @@ const TOPIC_PALETTES = {
     water: ['#A2D6C0', '#D0ECDD'],
     light: '#FFE08F',
     accent: '#C9794F',
+    darkTint: '#8CB2B8',
+    darkOverrides: { sky: ['#0E2C33', '#1A4A48'], snow: '#CDE6DC', water: ['#3C7D70', '#20524E'] },
   },
   bestSelf: {
     sky: ['#43289A', '#7048C4'],
     glow: ['#CB8CE8', '#FFD3B4'],
-    range: '#A088DE',
-    peak: '#9478DE',
+    range: '#B097E6',
+    peak: '#8768D6',
     shade: '#34207F',
     snow: '#FFF7F5',
     hill: '#7057BE',
@@ -113,12 +145,14 @@ const TOPIC_PALETTES = {
     water: ['#CDB9F5', '#E6DBFB'],
     light: '#FFDF94',
     accent: '#FF8A6B',
+    darkTint: '#9488B4',
+    darkOverrides: { glow: ['#8E52C0', '#E0919E'], snow: '#E5DAF8', water: ['#65509F', '#3B2C78'] },
   },
 };
 
 export function getTopicPalette(topic, isDark) {
   const palette = TOPIC_PALETTES[topic];
-  return isDark ? dimPanoramaPalette(palette, 0.45) : palette;
+  return isDark ? dimPalette(palette) : palette;
 }
 
 /** Returns [startColor, endColor] of the gradient behind a TopicLandscape. */

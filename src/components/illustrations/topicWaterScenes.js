@@ -63,7 +63,7 @@ export function RainScene({ palette }) {
     <>
       <Sun x={362} y={34} radius={14} color={palette.light} />
       <LakeTerrain palette={palette} peak={{ x: 236, y: 56, scale: 0.7 }} />
-      <Cloud x={334} y={44} scale={1.55} color={palette.snow} />
+      <Cloud x={334} y={45} scale={1.55} color={palette.snow} />
       <Stroke
         d="M314 63l-2 6m16-6l-2 6m16-6l-2 6m16-6l-2 6m-36 8l-2 6m16-6l-2 6m16-6l-2 6m-22 7l-1 4"
         color={palette.snow}
@@ -96,7 +96,7 @@ export function BridgeScene({ palette }) {
       <Path d="M292 104q48-40 96 0h-20q-28-24-56 0z" fill={palette.tree} />
       <Path d="M292 106q48 30 96 0h-20q-28 16-56 0z" fill={palette.tree} opacity={0.16} />
       <Stroke
-        d="M296 101v-9q44-33 88 0v9M310 92v-8m15 3V78m15 7v-9m15 11v-9m15 14v-8"
+        d="M296 101v-9q44-33 88 0v9M310 94V83.5m15 4V77.5m30 10V77.5M370 94V83.5"
         color={palette.tree}
         width={1.6}
       />
