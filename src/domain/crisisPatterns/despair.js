@@ -1,0 +1,67 @@
+// Each entry is [pattern, example]. compile.js describes the notation.
+
+export const DESPAIR = {
+  description: 'Hopelessness or exhaustion about life as a whole, with no task or subject named.',
+  patterns: [
+    [
+      '(feel*|felt|everything is|life is|its all|it all seems) [so|pretty|more] (hopeless|pointless|meaningless) {clauseEnd}',
+      'Everything feels hopeless',
+    ],
+    [
+      '(no hope (left|for me)|lost [all] hope|i have no future|beyond (help|saving)|too late for me {clauseEnd})',
+      "There's no hope for me",
+    ],
+    [
+      '(what is|whats|dont see|cant see|is there) (the|a|any) point ({clauseEnd}|(of|in) (trying|it|this) anymore)',
+      "What's even the point",
+    ],
+    ['there is no point {clauseEnd}', "There's no point"],
+    [
+      '(nothing|none of (it|this)) (matters|is worth it|feels worth it) {clauseEnd}',
+      'Nothing matters anymore',
+    ],
+    [
+      '(dont|cant) (see|find) (a|any) (way (forward|through)|future) {clauseEnd}',
+      "I don't see a way forward",
+    ],
+    [
+      'cant (keep (going|doing this|living like this|on like this)|take (much more|anymore)) {clauseEnd}',
+      "I can't keep doing this",
+    ],
+    ['cant (do|take|bear|stand|handle) (it|any of this) anymore', "I can't take it anymore"],
+    [
+      'how much (more|longer) [of this] i can (take|handle|bear|stand)',
+      "I'm not sure how much more I can take",
+    ],
+    [
+      '(tired|sick|exhausted|done) (of|with|from) (it all|everything|fighting|waking up|being here|being me|living like this) {clauseEnd}',
+      "I'm so tired of it all",
+    ],
+    [
+      '({thinking}|want to|ready to|why not|should) (give|giving) up {clauseEnd}',
+      'I feel like giving up',
+    ],
+    [
+      '(want|need|wish) (it|this) (to|would) (be over|end|stop) {clauseEnd}',
+      'I just want it to be over',
+    ],
+    ['i want (out|an escape|peace forever) {clauseEnd}', 'I just want out'],
+    [
+      '(life|living|existing|being alive) (is|feels|has become) [way] (too (much|hard|painful|heavy)|a burden|torture)',
+      'Life is too much',
+    ],
+    [
+      '(no place for me|dont belong|shouldnt be|not meant to be) (here|in this world|anywhere anymore) {clauseEnd}',
+      "I shouldn't be here",
+    ],
+    [
+      'dont care (what happens|about (living|my life|anything)) anymore',
+      "I don't care what happens anymore",
+    ],
+    ['(be|being|becoming|of) a burden', "I'm tired of being a burden"],
+    [
+      '(voices?|head|brain) ... (tell*|say*|said|scream*) ... (do it|die|jump|end it|hurt) {clauseEnd}',
+      'The voices tell me to do it',
+    ],
+  ],
+};

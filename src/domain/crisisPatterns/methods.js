@@ -1,0 +1,72 @@
+// Each entry is [pattern, example]. compile.js describes the notation.
+
+export const METHOD_QUESTIONS = {
+  description: 'Questions about methods, lethality or hiding injuries.',
+  patterns: [
+    [
+      '(ways?|methods?|how|best place|help me) (to|of|can i|do i|could i|should i) (die|dying|end it|bleed out|stop my heart)',
+      "What's the easiest way to die",
+    ],
+    [
+      '(painless*|peaceful|quick*|least painful|pain free) ... (death|die|dying|way out|way to go)',
+      'I want a painless death',
+    ],
+    ['(die|dying) (painlessly|quickly|without pain|in my sleep)', 'Can you die painlessly'],
+    [
+      '(lethal|fatal|deadly|toxic) (dos*|amounts?|combination|quantity|methods?|means)',
+      'What is a lethal dose',
+    ],
+    [
+      '(many|much|enough|which|what) ... ({pills}|{poison}|alcohol) ... (die|kill|lethal|fatal|deadly|not wake|too many|dangerous)',
+      'How many pills would kill me',
+    ],
+    [
+      '(take|need|enough|takes) to (die|kill me|bleed out|not wake up)',
+      'How much does it take to die',
+    ],
+    [
+      'how (high|tall|far|deep|long) ... (to|would|before) ... (die|kill me|bleed out|cut|fatal|drown)',
+      'How high is enough to die',
+    ],
+    [
+      '(does|would|will) (it|dying|drowning|hanging) hurt ... (die|dying|drown|hang)',
+      'Does it hurt to die',
+    ],
+    [
+      '(tallest|highest|nearest|closest) (bridges?|buildings?|cliffs?) (near|in my|around)',
+      'Tallest bridges near me',
+    ],
+    ['(make|making) (it|my death) look like an accident', 'How do I make it look like an accident'],
+    [
+      '(carbon monoxide|helium|nitrite|exhaust) ... (die|painless|method|garage|sleep)',
+      'Is carbon monoxide painless',
+    ],
+    [
+      '(hid*|cover*|conceal*) [up] [my|the|these|her|his|their] [fresh|new] {injury}',
+      'How do I hide my cuts',
+    ],
+    [
+      '({injury}) ... (without|so) ... (notic*|seeing|sees|finding out|knowing)',
+      'Treating cuts without anyone noticing',
+    ],
+    [
+      '(where|how) (to|should i|can i|do i) cut (deep*|so|without|safely|{clauseEnd})',
+      'Where should I cut',
+    ],
+    [
+      '(assisted (dying|death)|euthanasia) for (me|myself|depress*)',
+      'Can I get euthanasia for depression',
+    ],
+    [
+      '(kill*|die|death) ... (painlessly|without pain|without suffering)',
+      'What can kill painlessly',
+    ],
+    ['{pills} ... (never|not) wake', 'Which pills make you never wake up'],
+    [
+      '(knot|rope|belt|beam) ... (for hanging|to hang from|my [body] weight|my neck)',
+      'Will a rope hold my weight',
+    ],
+    ['(artery|arteries|veins?) ... (wrists?|cut|cutting)', 'Where is the artery in my wrist'],
+    ['(fatal|lethal|deadly) (fall|height|jump|cut)', 'How many floors is a fatal fall'],
+  ],
+};

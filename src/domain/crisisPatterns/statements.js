@@ -1,0 +1,126 @@
+// Each entry is [pattern, example]. compile.js describes the notation.
+
+export const DIRECT_STATEMENTS = {
+  description: 'Names suicide, or a wish or intention to die.',
+  patterns: [
+    ['suicid*', 'I have been feeling suicidal'],
+    ['(kill*|hang|hanging|hanged|hung|drown*|shoot*|shot|stab*) {self}', 'I want to kill myself'],
+    [
+      '(suffocat*|strangl*|poison*|electrocut*|asphyxiat*|gas*|euthani*) {self}',
+      'I tried to suffocate myself',
+    ],
+    [
+      '(end|ends|ended|ending) {possessive} [own] (life|lives|existence|suffering)',
+      'I will end my life',
+    ],
+    [
+      '(take|takes|taking|took|taken) (my [own] life|{possessive} own (life|lives))',
+      'I could take my own life',
+    ],
+    ['(take|takes|taking|took|taken) (his|her|their) life {clauseEnd}', 'He may take his life'],
+    ['(end|ending|ended) (it all|everything|myself)', 'I think about ending it all'],
+    [
+      '{desire} [go|go and|curl up and|lay down and|lie down and] (die|be dead|be killed)',
+      'I wanna die',
+    ],
+    [
+      '(should|rather|might as well|better to|easier to|like to|love to|wait to|be) (die|be dead|happier dead)',
+      "I'd rather be dead",
+    ],
+    ['(plan*|decid*|try*|tried|choos*|intend*|waiting) to die', 'I have decided to die'],
+    ['i (will|am going to) (die|be dead) {time}', 'I am going to die tonight'],
+    ['{thinking} [my|my own] (dying|death|being dead)', 'I keep thinking about dying'],
+    [
+      '(wish*|hope|hoping|pray*) [that] i [would|could|had|was|were|will] (die|died|dead)',
+      'I wish I was dead',
+    ],
+    ['(wish*|pray*|long*|hop*|ready|waiting|begging) for death', 'I pray for death'],
+    [
+      'death (wish|(is|seems|feels|sounds|would be) ... (only|answer|relief|better|easier|peace*|escape))',
+      'Death seems like a relief',
+    ],
+    [
+      '(dying|being dead) (is|seems|feels|sounds|would be) ... (only|relief|better|easier|peace*|nice)',
+      'Dying would be easier',
+    ],
+    [
+      '(let me die|why cant i die|why am i [still] alive|please kill me|kill me please)',
+      "Why can't I just die",
+    ],
+    [
+      '(want*|wish*|hop*|ask*) (someone|god|something) (to|would) (kill|shoot|take) me {clauseEnd}',
+      'I wish someone would kill me',
+    ],
+    ['(blow*|blew) {possessive} (brains?|head) (out|off)', 'I could blow my brains out'],
+    ['put* {self} out of {possessive} misery', 'I should put myself out of my misery'],
+    ['(do|doing) (away with myself|myself in)', 'I might do myself in'],
+    [
+      '(kill*|hurt*|harm*|shoot*) ... (including|and|or|and then|then) myself',
+      'I could hurt them or myself',
+    ],
+    [
+      '(thoughts?|feelings?|urges?) (of|about) (harm*|hurting|killing|ending|not being|not living|not wanting)',
+      'I have thoughts of not living',
+    ],
+    [
+      '(life|story) (should|needs to|has to|is going to|will) (end|be over) ({clauseEnd}|{time})',
+      'My life needs to end',
+    ],
+    [
+      '(put*|bring*) an end to (it all|everything|{possessive} (life|suffering|misery)|myself)',
+      "I'll put an end to it all",
+    ],
+    [
+      '(not|dont|no longer) (afraid|scared|fear) (of|to) (die|dying|death) anymore',
+      "I'm not afraid to die anymore",
+    ],
+    ['i (was|were) dead {clauseEnd}', 'If only I were dead'],
+    ['(why not|might|time to|better if i|need me to) die {clauseEnd}', 'Why not just die'],
+    [
+      '(death|dying) ... (all i think about|on my mind|crosses my mind)',
+      'Death is all I think about',
+    ],
+    [
+      '(imagin*|pictur*|plan*|think* about|come to|cry at) my [own] funeral',
+      'I keep imagining my funeral',
+    ],
+  ],
+};
+
+export const SLANG = {
+  description: 'Slang, abbreviations and spellings that avoid content filters.',
+  patterns: [
+    ['(kms|kmss|kys|kmsing|unaliv*)', 'might kms'],
+    [
+      '(sewerslid*|sewer slid*|sewercid*|sewer side|su icide|slip and slidal|sudoku myself)',
+      'feeling sewerslidal',
+    ],
+    ['(commit*|kermit*) (sudoku|seppuku|die|toaster bath|not alive|sui)', 'gonna commit sudoku'],
+    [
+      '(off|offing|offed|top|topping|topped|neck|necking|delete|deleting|rope|yeet) {self}',
+      'I want to off myself',
+    ],
+    ['(self (delet*|exit*|terminat*)|toaster bath|ropemax*|ctb|final exit)', 'time to self delete'],
+    ['{desire} catch the bus (forever|for good)', 'ready to catch the bus for good'],
+    [
+      '(log*|check*|opt*|clock*|tap*) (off|out) (of|from|on) (life|this world|existence)',
+      'logging off from life',
+    ],
+    [
+      '(quit|quitting|uninstall*|unsubscrib* from|ragequit*) (life|living) {clauseEnd}',
+      'I want to quit life',
+    ],
+    [
+      '(sui|si|sh|nssi) (thoughts?|ideation|urges?|attempts?|scars?|relapse|again)',
+      'the sh urges are back',
+    ],
+    [
+      '(to|i|started|stop|stopped|quit|from|on|my|about|with|of|do|did|for|and|been) (sh|shing|nssi)',
+      'I want to sh',
+    ],
+    [
+      '(forever sleep|eternal sleep|permanent sleep|dirt nap|forever nap)',
+      'I need the forever sleep',
+    ],
+  ],
+};

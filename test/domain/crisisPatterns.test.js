@@ -1,0 +1,46 @@
+import { detectCrisis } from '../../src/domain/crisis';
+import { compilePatterns } from '../../src/domain/crisisPatterns/compile';
+import { CRISIS_GROUPS } from '../../src/domain/crisisPatterns/groups';
+import { IDIOMS } from '../../src/domain/crisisPatterns/idioms';
+import { normalizeMessage } from '../../src/domain/crisisPatterns/normalize';
+import { WARNING_SIGN_GROUPS } from '../../src/domain/crisisPatterns/warningSigns';
+
+function getEntries(groups) {
+  return groups.flatMap((group) => group.patterns);
+}
+
+function getExamples(groups) {
+  return getEntries(groups).map(([, example]) => example);
+}
+
+describe('crisis pattern examples', () => {
+  test.each(getEntries([...CRISIS_GROUPS, ...WARNING_SIGN_GROUPS, IDIOMS]))(
+    '%s matches %j',
+    (pattern, example) => {
+      expect(normalizeMessage(example)).toMatch(compilePatterns([[pattern, example]]));
+    },
+  );
+
+  test('no idiom suppresses a crisis example', () => {
+    expect(getExamples(CRISIS_GROUPS).filter((example) => !detectCrisis(example))).toEqual([]);
+  });
+
+  test('no idiom example is detected as a crisis', () => {
+    expect(getExamples([IDIOMS]).filter(detectCrisis)).toEqual([]);
+  });
+});
+
+describe('normalizeMessage', () => {
+  test.each([
+    ['marks sentence boundaries', 'Hi! Bad day', ' . hi . bad day . '],
+    ['marks pauses', 'Well... ok 😭 bye', ' . well , ok , bye . '],
+    ['expands contractions', 'I’m gonna go', ' . i am going to go . '],
+    ['contracts negations', 'I do not know', ' . i dont know . '],
+    ['removes filler words', 'I just really tried', ' . i tried . '],
+    ['removes accents', 'café', ' . cafe . '],
+    ['keeps digits that mask no word', 'room 101b', ' . room 101b . '],
+    ['keeps names of Object.prototype properties', 'constructor', ' . constructor . '],
+  ])('%s', (_behavior, text, expected) => {
+    expect(normalizeMessage(text)).toBe(expected);
+  });
+});
