@@ -1,0 +1,86 @@
+import { createStore } from 'zustand/vanilla';
+
+import { isString, isTimestamp } from '../domain/validation';
+import { createKeyStore } from './createValueStore';
+import { getTimestamp } from './timestamps';
+
+const EMPTY_MONTH = { events: [] };
+
+function compareNewestFirst(first, second) {
+  return first.id < second.id ? 1 : -1;
+}
+
+function mergeMonths(localMonth, backupMonth) {
+  const events = [...backupMonth.events, ...localMonth.events];
+  const eventsById = new Map(events.map((event) => [event.id, event]));
+  return { ...localMonth, events: [...eventsById.values()] };
+}
+
+/**
+ * A zustand store over an activity log, with one key per UTC month. `events` holds
+ * `{ id, at, ...fields }`, newest first, and is complete once `load` has set `status` to 'ready'.
+ */
+export function createLogStore({ name, isValidEvent }, dependencies) {
+  const { persistence, clock, createId } = dependencies;
+  const collection = persistence.defineCollection({
+    name,
+    isValid: ({ events }) =>
+      events.every((event) => isString(event.id) && isTimestamp(event.at) && isValidEvent(event)),
+    merge: mergeMonths,
+  });
+  const store = createStore(() => ({ status: 'loading', events: [] }));
+  const monthStores = new Map();
+  let isLoading = false;
+
+  function collectEvents() {
+    const events = [...monthStores.values()].flatMap((month) => month.getValue().events);
+    return events.sort(compareNewestFirst);
+  }
+
+  function getMonthStore(month) {
+    if (!monthStores.has(month)) {
+      const options = { collection, id: month, defaultValue: EMPTY_MONTH };
+      const monthStore = createKeyStore(options, dependencies);
+      monthStore.subscribe(() => {
+        if (!isLoading) store.setState({ events: collectEvents() });
+      });
+      monthStores.set(month, monthStore);
+    }
+    return monthStores.get(month);
+  }
+
+  async function load() {
+    if (isLoading || store.getState().status === 'ready') return;
+    isLoading = true;
+    const loadMonths = (months) => Promise.all(months.map((month) => getMonthStore(month).load()));
+    const status = await collection
+      .listIds()
+      .then(loadMonths)
+      .then(
+        () => 'ready',
+        () => 'error',
+      );
+    isLoading = false;
+    store.setState({ status, events: collectEvents() });
+  }
+
+  function updateEvents(at, updater) {
+    return getMonthStore(at.slice(0, 7)).update(({ events }) => ({ events: updater(events) }));
+  }
+
+  /** Returns the new event at once; the write queue reports a failed write. */
+  function append(fields) {
+    const id = createId(store.getState().events[0]?.id);
+    const event = { id, at: getTimestamp(clock), ...fields };
+    updateEvents(event.at, (events) => [...events, event]);
+    return event;
+  }
+
+  function updateEvent({ id, at }, fields) {
+    return updateEvents(at, (events) =>
+      events.map((event) => (event.id === id ? { ...event, ...fields } : event)),
+    );
+  }
+
+  return { ...store, load, append, updateEvent };
+}
