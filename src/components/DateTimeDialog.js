@@ -1,0 +1,30 @@
+import { useServices } from '../hooks/useServices';
+import { useTheme } from '../theme/ThemeProvider';
+import { Dialog } from './Dialog';
+
+/** The platform's date or time picker, open while mounted. `mode` is 'date' or 'time'. */
+export function DateTimeDialog({ title, onCancel, ...pickerProps }) {
+  const { DateTimePicker } = useServices();
+  const { isDark } = useTheme();
+
+  function renderDialog({ picker, confirm }) {
+    const actions = [
+      { label: 'Save', onPress: confirm },
+      { label: 'Cancel', variant: 'text', onPress: onCancel },
+    ];
+    return (
+      <Dialog title={title} actions={actions} onClose={onCancel}>
+        {picker}
+      </Dialog>
+    );
+  }
+
+  return (
+    <DateTimePicker
+      colorScheme={isDark ? 'dark' : 'light'}
+      onCancel={onCancel}
+      renderDialog={renderDialog}
+      {...pickerProps}
+    />
+  );
+}
