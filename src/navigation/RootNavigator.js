@@ -1,0 +1,20 @@
+import { useStore } from 'zustand';
+
+import { useStores } from '../hooks/useStores';
+import { IntroductionScreen } from '../screens/introduction/IntroductionScreen';
+import { MainNavigator } from './MainNavigator';
+import { RestrictedNavigator } from './RestrictedNavigator';
+
+export function RootNavigator() {
+  const { settings } = useStores();
+  // Unreadable settings are not a first run.
+  const isFirstRun = useStore(
+    settings,
+    ({ value, problem }) => !value.hasSeenIntroduction && problem === null,
+  );
+  return isFirstRun ? (
+    <RestrictedNavigator name="Introduction" component={IntroductionScreen} />
+  ) : (
+    <MainNavigator />
+  );
+}

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { SCREENS } from './screens';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+const Tab = createBottomTabNavigator();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {Object.keys(TABS)
+        .filter((name) => SCREENS[name])
+        .map((name) => (
+          <Tab.Screen key={name} name={name} {...SCREENS[name]} />
+        ))}
+    </Tab.Navigator>
+  );
+}

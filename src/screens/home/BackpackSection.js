@@ -1,0 +1,3 @@
+export function BackpackSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function XpeditionSection() {
+  return null;
+}
