@@ -1,0 +1,52 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Completion } from '../../../components/Completion';
+import { ExerciseScreen } from '../../../components/ExerciseScreen';
+import { Footer } from '../../../components/Footer';
+import { MoodPicker } from '../../../components/MoodPicker';
+import { SaveStatus } from '../../../components/SaveStatus';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { Text } from '../../../components/Text';
+import { getEntryText } from '../../../domain/journalEntry';
+
+export function GuidedCompletion({ draft, guide, onReview, onDone }) {
+  const { entry, changeEntry } = draft;
+  const hasAnswers = getEntryText(entry).trim() !== '';
+  return (
+    <ExerciseScreen
+      isClose
+      center={<SaveStatus status={draft.saveStatus} onRetry={draft.saveNow} />}
+    >
+      <ScrollBody isAboveBar>
+        <Completion
+          icon={Check}
+          title={hasAnswers ? 'That’s written down' : 'That’s the last step'}
+          message={hasAnswers ? guide?.closing : 'Just thinking it through counts too.'}
+        >
+          <Card style={styles.moodCard}>
+            <Text role="heading" variant="heading" align="center">
+              How do you feel now?
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              Optional
+            </Text>
+            <MoodPicker value={entry.mood} onChange={(mood) => changeEntry({ mood })} />
+          </Card>
+        </Completion>
+      </ScrollBody>
+      <Footer>
+        <Button label="Done" onPress={onDone} />
+        {hasAnswers && (
+          <Button label="Read my answers" variant="text" isCompact onPress={onReview} />
+        )}
+      </Footer>
+    </ExerciseScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  moodCard: { gap: 4, paddingHorizontal: 8, paddingBottom: 8 },
+});
