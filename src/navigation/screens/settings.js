@@ -1,1 +1,7 @@
-export const SETTINGS_SCREENS = {};
+import { ROUTES } from '../routes';
+
+export const SETTINGS_SCREENS = {
+  [ROUTES.settings]: {
+    getComponent: () => require('../../screens/settings/SettingsScreen').SettingsScreen,
+  },
+};
