@@ -1,3 +1,11 @@
-export function createInterviewStores() {
-  return {};
+import { isValidResult } from '../domain/interview';
+import { createRecordStore } from './createRecordStore';
+
+export function createInterviewStores(dependencies) {
+  return {
+    interviewResults: createRecordStore(
+      { name: 'interviewResults', isValid: isValidResult },
+      dependencies,
+    ),
+  };
 }
