@@ -1,0 +1,67 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import { useBodyStyle } from '../../../components/ScrollBody';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { formatMonth } from '../../../domain/dates';
+import { summarizeEntry } from '../../../domain/entrySummary';
+import { useToday } from '../../../hooks/useNow';
+import { SPACING } from '../../../theme/layout';
+import { EntryRow } from './EntryRow';
+import { EntryRowMenu } from './EntryRowMenu';
+import { useEntryActions } from './useEntryActions';
+
+const NO_TERMS = [];
+
+function isFirstOfMonth(entries, index) {
+  return entries[index].entryDate.slice(0, 7) !== entries[index - 1]?.entryDate.slice(0, 7);
+}
+
+/** A virtualized list of the sorted `entries` below `header`, with the search `terms` marked. */
+export function EntryList({
+  entries,
+  terms = NO_TERMS,
+  hasMonthHeadings = false,
+  header,
+  ...props
+}) {
+  const today = useToday();
+  const bodyStyle = useBodyStyle({ extraBottomPadding: FLOATING_BUTTON_CLEARANCE });
+  const { actions, menuEntry } = useEntryActions();
+
+  // The gaps are padding inside the cells: the list does not count `gap` in its offsets.
+  function renderEntry({ item: entry, index }) {
+    return (
+      <View style={styles.cell}>
+        {hasMonthHeadings && isFirstOfMonth(entries, index) && (
+          <SectionHeading title={formatMonth(entry.entryDate)} />
+        )}
+        <EntryRow {...summarizeEntry(entry, terms)} terms={terms} today={today} actions={actions} />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        data={entries}
+        renderItem={renderEntry}
+        initialNumToRender={7}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        contentContainerStyle={[bodyStyle, styles.content]}
+        {...props}
+      />
+      {menuEntry && <EntryRowMenu entry={menuEntry} actions={actions} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingTop: 4 },
+  header: { gap: SPACING.gap },
+  cell: { gap: 10, paddingTop: SPACING.gap },
+});

@@ -1,0 +1,97 @@
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { MoodFace } from '../../../components/illustrations/MoodFace';
+import { Text } from '../../../components/Text';
+import { formatLongDay, formatWeekday } from '../../../domain/dates';
+import { getMoodLabel } from '../../../domain/moods';
+import { RADII, SPACING } from '../../../theme/layout';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { MAX_CHROME_FONT_SCALE } from '../../../theme/typography';
+import { HighlightedText } from './HighlightedText';
+import { getStarActionLabel } from './useEntryActions';
+
+function formatRowLabel({ title, preview, entryDate, mood, isStarred, resumeStep }, today) {
+  return [
+    title,
+    formatLongDay(entryDate, today),
+    mood && `feeling ${getMoodLabel(mood).toLowerCase()}`,
+    isStarred && 'starred',
+    resumeStep && `continue at ${resumeStep}`,
+    preview,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Takes the fields of `summarizeEntry`, and the `actions` of `useEntryActions`. */
+export const EntryRow = memo(function EntryRow({ terms, today, actions, ...summary }) {
+  const { id, title, preview, entryDate, mood, isStarred, resumeStep } = summary;
+  const { colors } = useTheme();
+  return (
+    <Card
+      aria-label={formatRowLabel(summary, today)}
+      accessibilityActions={[
+        { name: 'toggleStar', label: getStarActionLabel(isStarred) },
+        { name: 'requestDeletion', label: 'Delete entry' },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName](id)}
+      onPress={() => actions.openEntry(id)}
+      onLongPress={() => actions.openMenu(id)}
+      style={styles.row}
+    >
+      <View style={styles.date}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          {formatWeekday(entryDate)}
+        </Text>
+        <Text variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          {Number(entryDate.slice(8))}
+        </Text>
+      </View>
+      <View style={styles.texts}>
+        <HighlightedText text={title} terms={terms} variant="label" numberOfLines={2} />
+        {preview ? (
+          <HighlightedText
+            text={preview}
+            terms={terms}
+            variant="entryPreview"
+            color="textSecondary"
+            numberOfLines={2}
+          />
+        ) : (
+          <Text color="textSecondary">
+            {mood ? `Feeling ${getMoodLabel(mood).toLowerCase()}` : 'No words yet'}
+          </Text>
+        )}
+        {resumeStep && (
+          <View style={[styles.resumeBadge, { backgroundColor: colors.blueTint }]}>
+            <Text variant="captionStrong" color="blue">{`Continue · ${resumeStep}`}</Text>
+          </View>
+        )}
+      </View>
+      {(mood !== null || isStarred) && (
+        <View style={styles.marks}>
+          {mood !== null && <MoodFace mood={mood} />}
+          {isStarred && <Icon icon={Star} size={18} color="orange" fill="star" />}
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.gap, paddingLeft: 14 },
+  date: { minWidth: 36, alignItems: 'center' },
+  texts: { flex: 1, gap: 3 },
+  resumeBadge: {
+    alignSelf: 'flex-start',
+    marginTop: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADII.badge,
+  },
+  marks: { width: 28, alignItems: 'center', gap: 10 },
+});
