@@ -28,8 +28,9 @@ function createPhoneProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    // The package's CommonJS build crashes on re-render; Metro also uses the source.
+    // The worklets in these packages' CommonJS builds crash; Metro also uses the source.
     moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
       '^react-native-draggable-flatlist$':
         '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
     },

@@ -1,7 +1,11 @@
 import { format } from 'node:util';
 
-// Printed by ReanimatedSwipeable and react-native-draggable-flatlist, not by Tarn.
-const KNOWN_LIBRARY_OUTPUT = [/callbacks .*are worklets/, /InteractionManager has been deprecated/];
+// Printed under Jest by ReanimatedSwipeable, the draggable list and the bottom sheet.
+const KNOWN_LIBRARY_OUTPUT = [
+  /callbacks .*are worklets/,
+  /InteractionManager has been deprecated/,
+  /Couldn't find the scrollable node handle id/,
+];
 
 let unexpectedOutput = [];
 
