@@ -1,1 +1,10 @@
-export const SKILLS_SCREENS = {};
+import { ROUTES } from '../routes';
+
+export const SKILLS_SCREENS = {
+  [ROUTES.skills]: {
+    getComponent: () => require('../../screens/skills/SkillsScreen').SkillsScreen,
+  },
+  [ROUTES.skillDetail]: {
+    getComponent: () => require('../../screens/skills/SkillDetailScreen').SkillDetailScreen,
+  },
+};
