@@ -1,13 +1,63 @@
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { TopicChips } from '../../components/FilterChips';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { useBodyStyle } from '../../components/ScrollBody';
+import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { createContentIndex, searchContent } from '../../domain/contentSearch';
+import { formatCount } from '../../domain/formatting';
+import { useXpeditionProgress } from '../../hooks/useXpeditionProgress';
+import { SPACING } from '../../theme/layout';
 import { FeatureGrid } from './FeatureGrid';
+import { NoMatchState } from './NoMatchState';
+import { SearchResultRow } from './SearchResultRow';
+import { TopicSections } from './TopicSections';
 
 export function ExploreScreen() {
+  const bodyStyle = useBodyStyle({ isAboveBar: true });
+  const { getProgress } = useXpeditionProgress();
+  const [topic, setTopic] = useState(null);
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const contentIndex = useMemo(() => (isSearching ? createContentIndex() : []), [isSearching]);
+  const results = searchContent(contentIndex, query, topic);
+
+  function renderSummary() {
+    if (results.length === 0)
+      return <NoMatchState topic={topic} onClearTopic={() => setTopic(null)} />;
+    return (
+      <Text aria-live="polite" variant="captionStrong" color="textSecondary">
+        {formatCount(results.length, 'result')}
+      </Text>
+    );
+  }
+
+  // Everything but the results is in the header, so that the search field never loses its focus.
+  const header = (
+    <View style={styles.header}>
+      <SearchField label="Search skills, tools, prompts" value={query} onChangeText={setQuery} />
+      <TopicChips value={topic} onChange={setTopic} />
+      {isSearching && renderSummary()}
+      {!isSearching && (topic ? <TopicSections topic={topic} /> : <FeatureGrid />)}
+    </View>
+  );
+
   return (
     <Screen isTab title="Explore">
-      <ScrollBody isAboveBar>
-        <FeatureGrid />
-      </ScrollBody>
+      <FlatList
+        data={results}
+        renderItem={({ item }) => <SearchResultRow item={item} getProgress={getProgress} />}
+        ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={bodyStyle}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.gap },
+});

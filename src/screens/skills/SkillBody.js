@@ -16,43 +16,29 @@ function getTextProps(parents) {
   return { variant: hasParents(parents, 'blockquote') ? 'entry' : 'reading' };
 }
 
-function createViewRule(style) {
-  return function renderView(node, children) {
-    return (
-      <View key={node.key} style={style}>
-        {children}
-      </View>
-    );
-  };
-}
-
-function createEmphasisRule(fontFamily) {
-  return function renderEmphasis(node, children) {
-    return (
-      <Text key={node.key} variant="reading" style={{ fontFamily }}>
-        {children}
-      </Text>
-    );
-  };
-}
-
-const styles = StyleSheet.create({
-  body: { gap: 14 },
-  list: { gap: 8 },
-  listItem: { flexDirection: 'row', gap: 10 },
-  listItemContent: { flex: 1 },
-  heading: { marginBottom: -6 },
-  laterHeading: { marginTop: 12 },
-  quotation: { padding: SPACING.card, borderRadius: RADII.badge },
-});
-
 // The default rules set `fontWeight` and `fontStyle`, which Android ignores for the theme's fonts.
 const RULES = {
-  body: createViewRule(styles.body),
-  paragraph: createViewRule(),
-  bullet_list: createViewRule(styles.list),
-  strong: createEmphasisRule(FONT_FAMILIES.bold),
-  em: createEmphasisRule(FONT_FAMILIES.serif),
+  body: (node, children) => (
+    <View key={node.key} style={styles.body}>
+      {children}
+    </View>
+  ),
+  paragraph: (node, children) => <View key={node.key}>{children}</View>,
+  bullet_list: (node, children) => (
+    <View key={node.key} style={styles.list}>
+      {children}
+    </View>
+  ),
+  strong: (node, children) => (
+    <Text key={node.key} variant="reading" style={styles.strong}>
+      {children}
+    </Text>
+  ),
+  em: (node, children) => (
+    <Text key={node.key} variant="reading" style={styles.emphasis}>
+      {children}
+    </Text>
+  ),
   text: (node) => node.content,
   textgroup: (node, children, parents) => (
     <Text key={node.key} {...getTextProps(parents)}>
@@ -82,3 +68,15 @@ const RULES = {
 export function SkillBody({ markdown }) {
   return <Markdown rules={RULES}>{markdown}</Markdown>;
 }
+
+const styles = StyleSheet.create({
+  body: { gap: 14 },
+  list: { gap: 8 },
+  listItem: { flexDirection: 'row', gap: 10 },
+  listItemContent: { flex: 1 },
+  heading: { marginBottom: -6 },
+  laterHeading: { marginTop: 12 },
+  strong: { fontFamily: FONT_FAMILIES.bold },
+  emphasis: { fontFamily: FONT_FAMILIES.serif },
+  quotation: { padding: SPACING.card, borderRadius: RADII.badge },
+});

@@ -6,11 +6,10 @@ import { LoadingState } from '../../components/LoadStates';
 import { Screen } from '../../components/Screen';
 import { useBodyStyle } from '../../components/ScrollBody';
 import { SectionHeading } from '../../components/SectionHeading';
-import { XpeditionRow } from '../../components/XpeditionRow';
-import { formatXpeditionCaption, listXpeditions } from '../../domain/xpeditions';
+import { XpeditionCard } from '../../components/XpeditionCard';
+import { listXpeditions } from '../../domain/xpeditions';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { useXpeditionProgress } from '../../hooks/useXpeditionProgress';
-import { XpeditionCard } from './XpeditionCard';
 
 const SECTIONS = [
   { title: 'In progress', isMatch: ({ isStarted, isCompleted }) => isStarted && !isCompleted },
@@ -30,15 +29,11 @@ export function XpeditionsScreen({ route }) {
   })).filter(({ data }) => data.length > 0);
 
   function renderXpedition({ item: xpedition }) {
-    const progress = getProgress(xpedition);
-    const openXpedition = () => openContent(xpedition);
-    if (!progress.isStarted) return <XpeditionCard xpedition={xpedition} onPress={openXpedition} />;
     return (
-      <XpeditionRow
+      <XpeditionCard
         xpedition={xpedition}
-        progress={progress}
-        caption={formatXpeditionCaption(xpedition)}
-        onPress={openXpedition}
+        progress={getProgress(xpedition)}
+        onPress={() => openContent(xpedition)}
       />
     );
   }

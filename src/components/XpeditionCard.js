@@ -1,16 +1,23 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { TopicBanner } from '../../components/TopicBanner';
-import { formatXpeditionCaption } from '../../domain/xpeditions';
-import { SPACING } from '../../theme/layout';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TopicBanner } from './TopicBanner';
+import { XpeditionRow } from './XpeditionRow';
+import { formatXpeditionCaption } from '../domain/xpeditions';
+import { SPACING } from '../theme/layout';
 
-export function XpeditionCard({ xpedition, onPress }) {
+/** The artwork and summary of an Xpedition, or a row with its progress once it has started. */
+export function XpeditionCard({ xpedition, progress, onPress }) {
   const { title, topic, summary } = xpedition;
   const caption = formatXpeditionCaption(xpedition);
+  if (progress.isStarted) {
+    return (
+      <XpeditionRow xpedition={xpedition} progress={progress} caption={caption} onPress={onPress} />
+    );
+  }
   return (
     <Card aria-label={`${title}, ${caption}, ${summary}`} onPress={onPress} style={styles.card}>
       <TopicBanner topic={topic}>
