@@ -1,0 +1,11 @@
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSetting';
+
+/** Returns `playCue(cue)`, which does nothing while the haptics setting is off. */
+export function useHapticCue() {
+  const { haptics } = useServices();
+  const [isEnabled] = useSetting('haptics');
+  return function playCue(cue) {
+    if (isEnabled) haptics.play(cue);
+  };
+}
