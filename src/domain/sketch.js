@@ -75,3 +75,10 @@ export function getRemainingPointCount(strokes) {
   const pointCount = strokes.reduce((sum, stroke) => sum + stroke.points.length, 0);
   return Math.max(0, MAX_POINT_COUNT - pointCount);
 }
+
+/** Returns the `color` and `width` of the strokes that a brush draws. */
+export function getStrokeStyle({ isEraser, ink, size }) {
+  return isEraser
+    ? { color: PAPER_COLOR, width: size.eraserWidth }
+    : { color: ink.color, width: size.penWidth };
+}

@@ -1,0 +1,20 @@
+export async function openSketchbook(app, sketches = []) {
+  await app.launch({ data: { sketches } });
+  await app.press('Explore', 'tab');
+  await app.press(/^Sketchbook/);
+}
+
+export function getCanvas(page) {
+  return page.getByRole('img', { name: /^Drawing canvas/ });
+}
+
+/** Drags the mouse through `positions`, each an `[x, y]` fraction of the paper's size. */
+export async function drawStroke(page, positions) {
+  await getCanvas(page).hover();
+  const { x, y, width, height } = await getCanvas(page).boundingBox();
+  const [start, ...rest] = positions.map(([left, top]) => [x + left * width, y + top * height]);
+  await page.mouse.move(...start);
+  await page.mouse.down();
+  for (const position of rest) await page.mouse.move(...position, { steps: 4 });
+  await page.mouse.up();
+}
