@@ -1,0 +1,74 @@
+import Play from 'lucide-react-native/icons/play';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { LoadingState } from '../../components/LoadStates';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SectionHeading } from '../../components/SectionHeading';
+import { BREATHING_PATTERNS, EVEN_BREATHING_ID, getContentItem } from '../../data/content';
+import { useOpenContent } from '../../hooks/useOpenContent';
+import { useStores } from '../../hooks/useStores';
+import { SPACING } from '../../theme/layout';
+import { PatternCard } from './PatternCard';
+import { RecentSessions } from './RecentSessions';
+import { RoundsCard } from './RoundsCard';
+
+function SessionSetup({ choice, onChange }) {
+  const openContent = useOpenContent();
+  const { patternId, rounds } = choice;
+  // A content update can remove the remembered pattern.
+  const pattern = getContentItem(patternId) ?? getContentItem(EVEN_BREATHING_ID);
+  return (
+    <>
+      <ScrollBody isAboveBar>
+        <View role="radiogroup" aria-label="Breathing pattern" style={styles.patterns}>
+          {BREATHING_PATTERNS.map((option) => (
+            <PatternCard
+              key={option.id}
+              pattern={option}
+              isSelected={option === pattern}
+              onSelect={() => onChange({ patternId: option.id })}
+            />
+          ))}
+        </View>
+        <RoundsCard
+          pattern={pattern}
+          rounds={rounds}
+          onChange={(nextRounds) => onChange({ rounds: nextRounds })}
+        />
+        <SectionHeading title="Recent sessions" />
+        <RecentSessions />
+      </ScrollBody>
+      <Footer>
+        <Button label="Start" icon={Play} onPress={() => openContent(pattern, { rounds })} />
+      </Footer>
+    </>
+  );
+}
+
+export function BreathingRoomScreen() {
+  const { breathingChoice } = useStores();
+  const { status, value } = useStore(breathingChoice);
+
+  useEffect(() => {
+    breathingChoice.load();
+  }, [breathingChoice]);
+
+  return (
+    <Screen title="Breathing Room">
+      {status === 'loading' ? (
+        <LoadingState label="Loading the Breathing Room" />
+      ) : (
+        <SessionSetup choice={value} onChange={breathingChoice.change} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  patterns: { gap: SPACING.gap },
+});
