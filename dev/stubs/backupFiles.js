@@ -16,7 +16,7 @@ export function createBackupFilesStub() {
     async writeFile(directory, fileName, bytes) {
       const file = new File([bytes], fileName, { type: 'application/octet-stream' });
       downloadFile(file);
-      return describeFile(file);
+      return { ...describeFile(file), remove: async () => {} };
     },
 
     pickFile() {

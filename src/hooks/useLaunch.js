@@ -12,7 +12,7 @@ function hasLoadEnded({ status }) {
 
 /** Loads what the first screen needs, then hides the splash screen and returns true. */
 export function useLaunch() {
-  const { systemUi } = useServices();
+  const { sharing, systemUi } = useServices();
   const { settings, dailyPrompt } = useStores();
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);
   const hasSettings = useStore(settings, hasLoadEnded);
@@ -23,6 +23,11 @@ export function useLaunch() {
     settings.load();
     dailyPrompt.load();
   }, [settings, dailyPrompt]);
+
+  useEffect(() => {
+    // The next launch retries a failed removal of the last readable export.
+    sharing.removeTemporaryFiles().catch(() => {});
+  }, [sharing]);
 
   useEffect(() => {
     if (isReady) systemUi.hideSplashScreen();

@@ -33,4 +33,6 @@ export const ROUTES = {
   privacy: 'Privacy',
   backup: 'Backup',
   restore: 'Restore',
+  recoveryCode: 'RecoveryCode',
+  journalExport: 'JournalExport',
 };

@@ -29,11 +29,17 @@ export function createBackupFilesService() {
     /** Never overwrites: if `fileName` exists, iOS rejects and Android numbers the new file. */
     async writeFile(directory, fileName, bytes) {
       const file = directory.createFile(fileName, BACKUP_MIME_TYPE);
-      file.write(bytes);
-      return describeFile(file, fileName);
+      try {
+        file.write(bytes);
+      } catch (error) {
+        // A partial file would look like a backup.
+        file.delete();
+        throw error;
+      }
+      return { ...describeFile(file, fileName), remove: async () => file.delete() };
     },
 
-    /** Resolves to null on cancel. On Android, `name` can be an opaque document id. */
+    /** Resolves to null on cancel. `size` can be null, and on Android `name` can be opaque. */
     async pickFile() {
       const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
       return canceled ? null : describeFile(file, file.name);

@@ -19,6 +19,7 @@ function mergeMonths(localMonth, backupMonth) {
 /**
  * A zustand store over an activity log, with one key per UTC month. `events` holds
  * `{ id, at, ...fields }`, newest first, and is complete once `load` has set `status` to 'ready'.
+ * `status` is 'error' after a failed read, and `load` retries.
  */
 export function createLogStore({ name, isValidEvent }, dependencies) {
   const { persistence, clock, createId } = dependencies;
@@ -30,11 +31,18 @@ export function createLogStore({ name, isValidEvent }, dependencies) {
   });
   const store = createStore(() => ({ status: 'loading', events: [] }));
   const monthStores = new Map();
-  let isLoading = false;
+  let hasListedMonths = false;
+  let activeLoad = null;
 
   function collectEvents() {
     const events = [...monthStores.values()].flatMap((month) => month.getValue().events);
     return events.sort(compareNewestFirst);
+  }
+
+  function getStatus() {
+    if (!hasListedMonths) return store.getState().status;
+    const months = [...monthStores.values()];
+    return months.some((month) => month.getState().problem === 'readFailed') ? 'error' : 'ready';
   }
 
   function getMonthStore(month) {
@@ -42,27 +50,38 @@ export function createLogStore({ name, isValidEvent }, dependencies) {
       const options = { collection, id: month, defaultValue: EMPTY_MONTH };
       const monthStore = createKeyStore(options, dependencies);
       monthStore.subscribe(() => {
-        if (!isLoading) store.setState({ events: collectEvents() });
+        if (!activeLoad) store.setState({ status: getStatus(), events: collectEvents() });
       });
       monthStores.set(month, monthStore);
     }
     return monthStores.get(month);
   }
 
-  async function load() {
-    if (isLoading || store.getState().status === 'ready') return;
-    isLoading = true;
-    const loadMonths = (months) => Promise.all(months.map((month) => getMonthStore(month).load()));
-    const status = await collection
-      .listIds()
-      .then(loadMonths)
-      .then(
-        () => 'ready',
-        () => 'error',
-      );
-    isLoading = false;
-    store.setState({ status, events: collectEvents() });
+  function loadMonths(months) {
+    return Promise.all(months.map((month) => getMonthStore(month).load()));
   }
+
+  async function readMonths() {
+    try {
+      await loadMonths([...(await collection.listIds()), ...monthStores.keys()]);
+      hasListedMonths = true;
+      store.setState({ status: getStatus(), events: collectEvents() });
+    } catch {
+      store.setState({ status: 'error', events: collectEvents() });
+    }
+  }
+
+  async function load() {
+    if (store.getState().status === 'ready') return;
+    activeLoad ??= readMonths().finally(() => {
+      activeLoad = null;
+    });
+    await activeLoad;
+  }
+
+  collection.addRestoreListener((items) => {
+    if (hasListedMonths || activeLoad) loadMonths(items.map(({ id }) => id));
+  });
 
   function updateEvents(at, updater) {
     return getMonthStore(at.slice(0, 7)).update(({ events }) => ({ events: updater(events) }));

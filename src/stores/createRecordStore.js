@@ -48,10 +48,11 @@ export function createRecordStore(
     store.setState(({ status }) => ({ status: status === 'error' ? 'loading' : status }));
     unreadIds ??= await collection.listIds();
     const ids = unreadIds.slice(0, batchSize);
-    const results = ids.length > 0 ? await collection.readBatch(ids) : [];
+    const results = await collection.readBatch(ids);
     const countProblems = (kind) => results.filter(({ problem }) => problem === kind).length;
     trackId(ids[0]);
-    unreadIds = unreadIds.slice(ids.length);
+    const readIds = new Set(ids);
+    unreadIds = unreadIds.filter((id) => !readIds.has(id));
     store.setState((state) => ({
       status: 'ready',
       recordsById: mergeReadResults(results),
@@ -88,6 +89,7 @@ export function createRecordStore(
     const { recordsById } = store.getState();
     const savedRecord = addUpdatedAt(record, recordsById.get(record.id) ?? record, clock);
     changedIds.add(record.id);
+    trackId(record.id);
     store.setState({ recordsById: new Map(recordsById).set(record.id, savedRecord) });
     return didSucceed(collection.write(record.id, savedRecord));
   }
@@ -99,6 +101,28 @@ export function createRecordStore(
     store.setState({ recordsById });
     return didSucceed(collection.remove(id));
   }
+
+  function isInLoadedRange(id) {
+    return !store.getState().hasMore || (unreadIds !== null && id > (unreadIds[0] ?? ''));
+  }
+
+  // A record older than the loaded batches waits for its own batch, so that a list has no gap.
+  collection.addRestoreListener((items) => {
+    const recordsById = new Map(store.getState().recordsById);
+    const deferredIds = [];
+    for (const { id, record } of items) {
+      trackId(id);
+      if (recordsById.has(id) || isInLoadedRange(id)) {
+        changedIds.add(id);
+        recordsById.set(id, record);
+      } else {
+        changedIds.delete(id);
+        deferredIds.push(id);
+      }
+    }
+    unreadIds &&= [...new Set([...unreadIds, ...deferredIds])].sort().reverse();
+    store.setState({ recordsById });
+  });
 
   return {
     ...store,

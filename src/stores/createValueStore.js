@@ -74,11 +74,23 @@ export function createKeyStore({ collection, id, defaultValue }, { persistence, 
   /** `updater(value)` returns the next value. Resolves to whether storage accepted it. */
   async function update(updater) {
     const hasChanged = applyUpdater(updater);
-    if (store.getState().status === 'ready') return hasChanged ? writeValue() : true;
+    if (store.getState().status === 'ready') {
+      return hasChanged ? writeValue() : !collection.hasFailedWrite(id);
+    }
     deferredUpdaters.push(updater);
     await load();
     return store.getState().status === 'ready' && !collection.hasFailedWrite(id);
   }
+
+  collection.addRestoreListener((items) => {
+    const item = items.find((other) => other.id === id);
+    if (!item) return;
+    const { status } = store.getState();
+    if (status === 'error') load();
+    if (status !== 'ready') return;
+    store.setState({ value: { ...defaultValue, ...item.record } });
+    setProblem('ready', null);
+  });
 
   return { ...store, load, update, getValue: () => store.getState().value };
 }

@@ -27,7 +27,12 @@ export function createFakeBackupFiles() {
       const byteCount = backupFiles.shouldTruncateWrites ? bytes.length - 1 : bytes.length;
       const file = { name: fileName, bytes: bytes.slice(0, byteCount) };
       backupFiles.writtenFiles.push(file);
-      return describeFile(file);
+      return {
+        ...describeFile(file),
+        async remove() {
+          backupFiles.writtenFiles = backupFiles.writtenFiles.filter((other) => other !== file);
+        },
+      };
     },
 
     pickFile: async () => backupFiles.fileToPick && describeFile(backupFiles.fileToPick),

@@ -13,7 +13,13 @@ const STORED_BYTES = Uint8Array.of(1, 2);
 const backupFiles = createBackupFilesService();
 
 function createNativeFile() {
-  return { name: 'msf:42', size: 2, write: jest.fn(), bytes: async () => STORED_BYTES };
+  return {
+    name: 'msf:42',
+    size: 2,
+    write: jest.fn(),
+    delete: jest.fn(),
+    bytes: async () => STORED_BYTES,
+  };
 }
 
 test('returns the picked directory', async () => {
@@ -53,6 +59,23 @@ test("names a written file by its file name, not Android's document id", async (
   const directory = { createFile: createNativeFile };
   const file = await backupFiles.writeFile(directory, 'backup.tarn', BACKUP_BYTES);
   expect(file.name).toBe('backup.tarn');
+});
+
+test('deletes the new file when writing to it fails', async () => {
+  const nativeFile = createNativeFile();
+  nativeFile.write.mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  const write = backupFiles.writeFile({ createFile: () => nativeFile }, 'a.tarn', BACKUP_BYTES);
+  await expect(write).rejects.toThrow('No space left on device');
+  expect(nativeFile.delete).toHaveBeenCalled();
+});
+
+test('removes a written file', async () => {
+  const nativeFile = createNativeFile();
+  const directory = { createFile: () => nativeFile };
+  await (await backupFiles.writeFile(directory, 'backup.tarn', BACKUP_BYTES)).remove();
+  expect(nativeFile.delete).toHaveBeenCalled();
 });
 
 test('picks a file of any type', async () => {

@@ -6,13 +6,18 @@ import { createWriteQueue } from './writeQueue';
 const SETTINGS_KEY = `${KEY_PREFIX}settings`;
 
 /** The only module that calls `storage`. Every store defines its collection here. */
-export function createPersistence({ storage, clock }) {
+export function createPersistence({ storage }) {
   const writeQueue = createWriteQueue(storage);
   const collections = [];
   /** Maps the key of each unreadable bounded value to `{ problem, retry }`. */
   const readProblems = createStore(() => ({}));
 
   function defineCollection(definition) {
+    const { name } = definition;
+    // A shared name, or a colon in one, would let an id address another collection's key.
+    if (name.includes(':') || collections.some((other) => other.definition.name === name)) {
+      throw new Error(`Collection name "${name}" must be unique and contain no colon.`);
+    }
     const collection = createCollection(definition, { storage, writeQueue });
     collections.push(collection);
     return collection;
@@ -24,9 +29,18 @@ export function createPersistence({ storage, clock }) {
     readProblems.setState(report ? { ...otherReports, [key]: report } : otherReports, true);
   }
 
-  function copyToRecoveryKey(key, value) {
-    const recoveryKey = `${KEY_PREFIX}recovery:${key.slice(KEY_PREFIX.length)}:${clock.now()}`;
-    return storage.setItem(recoveryKey, value);
+  async function listKeys() {
+    return writeQueue.getLatestKeys(await storage.getAllKeys());
+  }
+
+  /** Keeps each distinct corrupt `value` of `key` once, however many launches read it. */
+  async function copyToRecoveryKey(key, value) {
+    const prefix = `${KEY_PREFIX}recovery:${key.slice(KEY_PREFIX.length)}:`;
+    for (let copyNumber = 1; ; copyNumber += 1) {
+      const storedValue = await storage.getItem(prefix + copyNumber);
+      if (storedValue === value) return;
+      if (storedValue === null) return writeQueue.write(prefix + copyNumber, value);
+    }
   }
 
   function retryFailures() {
@@ -54,8 +68,10 @@ export function createPersistence({ storage, clock }) {
     readProblems,
     getCollections: () => collections,
     defineCollection,
+    listKeys,
     setReadProblem,
     copyToRecoveryKey,
+    retryFailedWrites: writeQueue.retryFailedWrites,
     retryFailures,
     deleteAll,
   };
