@@ -6,7 +6,7 @@ import {
   TOOLS,
   XPEDITIONS,
 } from '../data/content';
-import { TOPICS } from './topics';
+import { TOPIC_LABELS, TOPICS } from './topics';
 import { isString, isStringArray, isTimestamp } from './validation';
 
 const TOP_TOPIC_COUNT = 2;
@@ -101,4 +101,10 @@ export function isValidResult({ id, createdAt, updatedAt, answers, topicScores, 
     Object.values(topicScores).every(Number.isInteger) &&
     isStringArray(recommendedIds)
   );
+}
+
+/** "Anxiety and Best self", or "Nothing stood out" when every score is zero. */
+export function formatResultTitle({ topicScores }) {
+  const labels = getTopTopics(topicScores).map((topic) => TOPIC_LABELS[topic]);
+  return labels.join(' and ') || 'Nothing stood out';
 }

@@ -17,16 +17,23 @@ import { PatternCard } from './PatternCard';
 import { RecentSessions } from './RecentSessions';
 import { RoundsCard } from './RoundsCard';
 
+// The default comes first, so that it is visible on a small screen.
+const DEFAULT_PATTERN = getContentItem(EVEN_BREATHING_ID);
+const PATTERNS = [
+  DEFAULT_PATTERN,
+  ...BREATHING_PATTERNS.filter((pattern) => pattern !== DEFAULT_PATTERN),
+];
+
 function SessionSetup({ choice, onChange }) {
   const openContent = useOpenContent();
   const { patternId, rounds } = choice;
   // A content update can remove the remembered pattern.
-  const pattern = getContentItem(patternId) ?? getContentItem(EVEN_BREATHING_ID);
+  const pattern = getContentItem(patternId) ?? DEFAULT_PATTERN;
   return (
     <>
       <ScrollBody isAboveBar>
         <View role="radiogroup" aria-label="Breathing pattern" style={styles.patterns}>
-          {BREATHING_PATTERNS.map((option) => (
+          {PATTERNS.map((option) => (
             <PatternCard
               key={option.id}
               pattern={option}

@@ -19,13 +19,14 @@ const RECENT_SESSION_COUNT = 10;
 
 function SessionRow({ session: { patternId, at, durationSec, feeling }, today }) {
   const day = formatDay(at);
+  const dayLabel = day === today ? 'Today' : formatLongDay(day, today);
   return (
     <GroupRow
       accessible
       icon={Wind}
       accent="teal"
       label={getContentItem(patternId)?.title ?? 'Breathing'}
-      caption={`${day === today ? 'Today' : formatLongDay(day, today)} · ${formatSessionTime(durationSec)}`}
+      caption={`${formatSessionTime(durationSec)} · ${dayLabel}`}
       trailing={
         feeling && (
           <View style={styles.feeling}>
