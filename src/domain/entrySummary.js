@@ -1,17 +1,14 @@
+import { getPromptText } from './entrySearch';
 import { getEntryText, getEntryTitle, isGuidedEntry } from './journalEntry';
 import { findPassage, slicePassage } from './textHighlight';
-
-/** Returns the prompt and the guided questions of `entry`, as they were shown. */
-export function getPromptText(entry) {
-  if (!isGuidedEntry(entry)) return entry.promptText ?? '';
-  return [entry.promptText, ...entry.answers.map((answer) => answer.question)].join('\n');
-}
+import { foldText } from './textSearch';
 
 function getPreview(entry, terms) {
   const text = getEntryText(entry);
   if (terms.length === 0) return slicePassage(text);
-  const titleTerms = new Set(terms.filter((term) => findPassage(getEntryTitle(entry), [term])));
-  const promptTerms = terms.filter((term) => !titleTerms.has(term));
+  // The prompt replaces the user's own words only for a match that the title does not show.
+  const foldedTitle = foldText(getEntryTitle(entry));
+  const promptTerms = terms.filter((term) => !foldedTitle.includes(term));
   return (
     findPassage(text, terms) ?? findPassage(getPromptText(entry), promptTerms) ?? slicePassage(text)
   );

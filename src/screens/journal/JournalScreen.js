@@ -1,53 +1,61 @@
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { FloatingButton } from '../../components/FloatingButton';
-import { LoadErrorState, LoadingState } from '../../components/LoadStates';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { BackupSuggestion } from './BackupSuggestion';
-import { EntryList } from './list/EntryList';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SPACING } from '../../theme/layout';
+import { CalendarView } from './calendar/CalendarView';
+import { InsightsView } from './insights/InsightsView';
+import { EntriesView } from './list/EntriesView';
+import { NoEntriesView } from './list/NoEntriesView';
 import { useJournalEntries } from './list/useJournalEntries';
 import { PromptPicker } from './picker/PromptPicker';
 
-export function JournalScreen({ route }) {
-  const { entries, loadStatus, retryLoad } = useJournalEntries();
+const VIEW_OPTIONS = [
+  { value: 'entries', label: 'Entries' },
+  { value: 'calendar', label: 'Calendar' },
+  { value: 'insights', label: 'Insights' },
+];
+
+export function JournalScreen({ navigation, route }) {
+  const journal = useJournalEntries();
+  const [view, setView] = useState('entries');
+  // `{ entryDate }` while the user has the prompt picker open.
+  const [pickerRequest, setPickerRequest] = useState(null);
   const promptTopic = route.params?.promptTopic;
-  const [isPickerOpen, setIsPickerOpen] = useState(Boolean(promptTopic));
-  const openPicker = () => setIsPickerOpen(true);
+
+  const openPicker = (entryDate) => setPickerRequest({ entryDate });
+
+  function closePicker() {
+    setPickerRequest(null);
+    if (promptTopic) navigation.setParams({ promptTopic: undefined });
+  }
+
   return (
     <Screen title="Journal">
-      {entries.length > 0 ? (
-        <>
-          <EntryList
-            entries={entries}
-            hasMonthHeadings
-            header={<BackupSuggestion entryCount={entries.length} />}
-          />
-          <FloatingButton label="New entry" icon={PenLine} onPress={openPicker} />
-        </>
+      {journal.entries.length === 0 ? (
+        <NoEntriesView journal={journal} onWrite={openPicker} />
       ) : (
-        <ScrollBody>
-          {loadStatus === 'loading' && <LoadingState label="Loading your entries" />}
-          {loadStatus === 'failed' && (
-            <LoadErrorState title="Your entries couldn’t be loaded" onRetry={retryLoad} />
-          )}
-          {loadStatus === 'complete' && (
-            <EmptyState
-              illustration="journal"
-              title="No entries yet — pick a prompt."
-              message="Whatever you write stays on this phone."
-            >
-              <Button label="Pick a prompt" onPress={openPicker} />
-            </EmptyState>
-          )}
-        </ScrollBody>
+        <>
+          <View style={styles.viewControl}>
+            <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+          </View>
+          {view === 'entries' && <EntriesView journal={journal} onWrite={openPicker} />}
+          {view === 'calendar' && <CalendarView journal={journal} onWrite={openPicker} />}
+          {view === 'insights' && <InsightsView journal={journal} onWrite={openPicker} />}
+        </>
       )}
-      {isPickerOpen && (
-        <PromptPicker initialTopic={promptTopic} onClose={() => setIsPickerOpen(false)} />
+      {(pickerRequest || promptTopic) && (
+        <PromptPicker
+          initialTopic={promptTopic}
+          entryDate={pickerRequest?.entryDate}
+          onClose={closePicker}
+        />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  viewControl: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.card, paddingBottom: 8 },
+});

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
@@ -17,29 +18,24 @@ function isFirstOfMonth(entries, index) {
   return entries[index].entryDate.slice(0, 7) !== entries[index - 1]?.entryDate.slice(0, 7);
 }
 
-/** A virtualized list of the sorted `entries` below `header`, with the search `terms` marked. */
-export function EntryList({
-  entries,
-  terms = NO_TERMS,
-  hasMonthHeadings = false,
-  header,
-  ...props
-}) {
+/** A virtualized list of the sorted `entries` with the search `terms` marked. */
+export function EntryList({ entries, terms = NO_TERMS, hasMonthHeadings = false, header, footer }) {
   const today = useToday();
   const bodyStyle = useBodyStyle({ extraBottomPadding: FLOATING_BUTTON_CLEARANCE });
   const { actions, menuEntry } = useEntryActions();
 
   // The gaps are padding inside the cells: the list does not count `gap` in its offsets.
-  function renderEntry({ item: entry, index }) {
-    return (
+  const renderEntry = useCallback(
+    ({ item: entry, index }) => (
       <View style={styles.cell}>
         {hasMonthHeadings && isFirstOfMonth(entries, index) && (
           <SectionHeading title={formatMonth(entry.entryDate)} />
         )}
         <EntryRow {...summarizeEntry(entry, terms)} terms={terms} today={today} actions={actions} />
       </View>
-    );
-  }
+    ),
+    [entries, terms, hasMonthHeadings, today, actions],
+  );
 
   return (
     <>
@@ -50,10 +46,9 @@ export function EntryList({
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListFooterComponent={<View>{footer}</View>}
         contentContainerStyle={[bodyStyle, styles.content]}
-        {...props}
       />
       {menuEntry && <EntryRowMenu entry={menuEntry} actions={actions} />}
     </>
