@@ -13,6 +13,8 @@ export function createChatMessageStore(dependencies) {
   const collection = dependencies.persistence
     .getCollections()
     .find(({ definition }) => definition === DEFINITION);
+  // `listIds` omits an id whose removal failed, so the next attempt takes it from this set.
+  const idsToRemove = new Set();
   let activeLoad = null;
 
   function trackLoad(load) {
@@ -21,15 +23,12 @@ export function createChatMessageStore(dependencies) {
   }
 
   async function removeStoredMessages() {
-    // A message whose write failed has no key yet, and the write queue must not store it later.
-    const idSet = new Set([
-      ...(await collection.listIds()),
-      ...store.getState().recordsById.keys(),
-    ]);
-    const ids = [...idSet].sort();
+    (await collection.listIds()).forEach((id) => idsToRemove.add(id));
+    const ids = [...idsToRemove].sort();
     for (let index = 0; index < ids.length; index += REMOVAL_BATCH_SIZE) {
       await Promise.all(ids.slice(index, index + REMOVAL_BATCH_SIZE).map(collection.remove));
     }
+    idsToRemove.clear();
   }
 
   /**
