@@ -9,6 +9,20 @@ export function createFakeChat() {
       chat.requests.push(request);
       return chat.respond(request);
     },
+
+    failRequests() {
+      chat.respond = () => Promise.reject(new Error('The model is unreachable.'));
+    },
+
+    /** Keeps requests pending until the returned function is called with their response. */
+    holdReplies() {
+      let release;
+      const response = new Promise((resolve) => {
+        release = resolve;
+      });
+      chat.respond = () => response;
+      return release;
+    },
   };
   return chat;
 }
