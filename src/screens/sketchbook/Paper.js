@@ -11,7 +11,7 @@ export function Paper({ style, children, ...props }) {
       {children}
       {isDark && (
         <View
-          style={[StyleSheet.absoluteFill, styles.dimmer, { backgroundColor: colors.background }]}
+          style={[StyleSheet.absoluteFill, styles.dimmer, { backgroundColor: colors.orangeTint }]}
         />
       )}
     </View>
@@ -20,5 +20,5 @@ export function Paper({ style, children, ...props }) {
 
 const styles = StyleSheet.create({
   paper: { overflow: 'hidden', backgroundColor: PAPER_COLOR },
-  dimmer: { opacity: 0.16, pointerEvents: 'none' },
+  dimmer: { opacity: 0.13, pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import { INKS, PAPER_COLOR } from '../../../src/domain/sketch';
 import { expect, test } from '../support/fixtures';
-import { drawStroke, getCanvas, openSketchbook } from '../support/sketchbook';
+import { drawStroke, getCanvas, loadImageUris, openSketchbook } from '../support/sketchbook';
 
 const BLACK = INKS[0].color;
 
@@ -13,12 +13,8 @@ function drawLine(page, top) {
 
 /** Resolves to the hex colour of the only saved PNG at each `[x, y]` fraction of its size. */
 async function readImageColors(page, positions) {
-  const loadUri = async () => {
-    const { storage, sketchStore } = window.tarnDev.services;
-    const key = (await storage.getAllKeys()).find((name) => name.startsWith('tarn:sketches:'));
-    return key && sketchStore.load(key.split(':').pop());
-  };
-  await expect.poll(() => page.evaluate(loadUri), { timeout: 15_000 }).toBeTruthy();
+  await expect.poll(() => loadImageUris(page), { timeout: 15_000 }).toHaveLength(1);
+  const [imageUri] = await loadImageUris(page);
   return page.evaluate(
     async ([uri, fractions]) => {
       const image = new Image();
@@ -32,7 +28,7 @@ async function readImageColors(page, positions) {
         return `#${channels.join('').toUpperCase()}`;
       });
     },
-    [await page.evaluate(loadUri), positions],
+    [imageUri, positions],
   );
 }
 

@@ -1,7 +1,7 @@
 import { MAX_POINT_COUNT } from '../../../src/domain/sketch';
 import { buildLandscapeStrokes, buildSketch, buildStroke } from '../../support/sketchbookData';
-import { test } from '../support/fixtures';
-import { drawStroke, openSketchbook } from '../support/sketchbook';
+import { expect, test } from '../support/fixtures';
+import { drawStroke, loadImageUris, openSketchbook } from '../support/sketchbook';
 
 const LANDSCAPE = buildSketch({ strokes: buildLandscapeStrokes() });
 
@@ -30,8 +30,11 @@ test('sketchbook with sketches', async ({ app, page }) => {
     buildSketch({ daysAgo: 2, strokeCount: 9 }),
     buildSketch({ daysAgo: 40 }),
   ]);
+  await expect.poll(() => loadImageUris(page), { timeout: 15_000 }).toHaveLength(3);
+  await app.press('Go back');
+  await app.press(/^Sketchbook/);
   await app.checkScreen('sketchbook');
-  await app.press(/^Sketch from Sunday 10 January/);
+  await app.press(/^Sketch from Today/);
   await app.press('Blue', 'radio');
   await app.checkScreen('sketch-canvas');
   await app.press('More options');

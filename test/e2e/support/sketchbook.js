@@ -18,3 +18,13 @@ export async function drawStroke(page, positions) {
   for (const position of rest) await page.mouse.move(...position, { steps: 4 });
   await page.mouse.up();
 }
+
+/** Resolves to the URIs of the PNGs that exist for the stored sketches. */
+export function loadImageUris(page) {
+  return page.evaluate(async () => {
+    const { storage, sketchStore } = window.tarnDev.services;
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith('tarn:sketches:'));
+    const uris = await Promise.all(keys.map((key) => sketchStore.load(key.split(':').pop())));
+    return uris.filter(Boolean);
+  });
+}

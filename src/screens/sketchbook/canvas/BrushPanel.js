@@ -108,6 +108,7 @@ export function BrushPanel({ brush, onChange, style }) {
 
 const styles = StyleSheet.create({
   panel: {
+    minWidth: 7 * MIN_TOUCH_SIZE,
     flexDirection: 'row',
     justifyContent: 'space-evenly',
     paddingVertical: 8,

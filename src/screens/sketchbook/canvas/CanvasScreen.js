@@ -90,6 +90,6 @@ export function CanvasScreen({ route }) {
 const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.gap },
   notice: { marginHorizontal: SPACING.card },
-  dockedPanel: { marginHorizontal: SPACING.card },
+  dockedPanel: { alignSelf: 'center', width: '92%' },
   floatingPanel: { position: 'absolute', left: 4, right: 4, bottom: 0, boxShadow: FLOATING_SHADOW },
 });

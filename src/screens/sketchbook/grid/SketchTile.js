@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { formatDay, formatLongDay, formatTime } from '../../../domain/dates';
+import { formatDay, formatTime } from '../../../domain/dates';
 import { CANVAS_SIZE, hasInk } from '../../../domain/sketch';
 import { useServices } from '../../../hooks/useServices';
 import { ROUTES } from '../../../navigation/routes';
@@ -28,9 +28,9 @@ export const SketchTile = memo(function SketchTile({ sketch, today, onImageMissi
   const { locale } = useServices();
   const { colors } = useTheme();
   const { confirmDeletion, deleteSketch } = useDeleteSketch();
+  const day = formatShortDay(sketch.createdAt, today);
   const time = formatTime(sketch.createdAt, locale.uses24HourClock());
-  const isBlank = !hasInk(sketch.strokes);
-  const longDay = formatLongDay(formatDay(sketch.createdAt), today);
+  const detail = hasInk(sketch.strokes) ? time : 'Blank';
 
   async function requestDeletion() {
     if (await confirmDeletion()) deleteSketch(sketch.id);
@@ -39,7 +39,7 @@ export const SketchTile = memo(function SketchTile({ sketch, today, onImageMissi
   return (
     <View style={styles.cell}>
       <Touchable
-        aria-label={`${isBlank ? 'Blank sketch' : 'Sketch'} from ${longDay}, ${time}`}
+        aria-label={`Sketch from ${day}, ${detail}`}
         accessibilityActions={DELETE_ACTIONS}
         onAccessibilityAction={requestDeletion}
         onPress={() => navigation.navigate(ROUTES.sketchCanvas, { sketchId: sketch.id })}
@@ -50,9 +50,9 @@ export const SketchTile = memo(function SketchTile({ sketch, today, onImageMissi
           <Thumbnail sketch={sketch} onImageMissing={onImageMissing} />
         </Paper>
         <View style={styles.caption}>
-          <Text variant="captionStrong">{formatShortDay(sketch.createdAt, today)}</Text>
+          <Text variant="captionStrong">{day}</Text>
           <Text variant="caption" color="textSecondary">
-            {isBlank ? 'Blank' : time}
+            {detail}
           </Text>
         </View>
       </Touchable>
