@@ -29,12 +29,21 @@ test.each([
   ['user_cancel', 'cancelled'],
   ['system_cancel', 'cancelled'],
   ['app_cancel', 'cancelled'],
-  ['not_enrolled', 'unavailable'],
-  ['passcode_not_set', 'unavailable'],
+  ['not_enrolled', 'failed'],
   ['not_available', 'failed'],
   ['lockout', 'failed'],
   ['unknown', 'failed'],
-])('reports error %s as %s', async (error, expected) => {
+])('with a passcode, reports error %s as %s', async (error, expected) => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
   authenticateAsync.mockResolvedValue({ success: false, error });
   expect(await authentication.authenticate('Unlock Tarn')).toBe(expected);
 });
+
+test.each(['not_enrolled', 'passcode_not_set'])(
+  'with no device security, reports error %s as unavailable',
+  async (error) => {
+    getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
+    authenticateAsync.mockResolvedValue({ success: false, error });
+    expect(await authentication.authenticate('Unlock Tarn')).toBe('unavailable');
+  },
+);

@@ -17,7 +17,16 @@ test('blurs the app switcher on iOS and prevents capture on Android', async () =
   }).toEqual(
     Platform.select({
       ios: { blurCalls: [[1]], preventCaptureCalls: [] },
-      android: { blurCalls: [], preventCaptureCalls: [[]] },
+      android: { blurCalls: [], preventCaptureCalls: [['request-1']] },
     }),
   );
 });
+
+if (Platform.OS === 'android') {
+  test('uses a new key for each request, so that a recreated activity is protected', async () => {
+    const screenPrivacy = createScreenPrivacyService();
+    await screenPrivacy.enable();
+    await screenPrivacy.enable();
+    expect(preventScreenCaptureAsync).toHaveBeenLastCalledWith('request-2');
+  });
+}
