@@ -3,12 +3,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useAppStateChange } from './src/hooks/useAppStateChange';
 import { useLaunch } from './src/hooks/useLaunch';
 import { RestartContext } from './src/hooks/useRestartApp';
 import { ServicesContext, useServices } from './src/hooks/useServices';
 import { useSetting } from './src/hooks/useSetting';
-import { StoresContext } from './src/hooks/useStores';
-import { ErrorBoundary } from './src/navigation/ErrorBoundary';
+import { StoresContext, useStores } from './src/hooks/useStores';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createStores } from './src/stores';
 import { ThemeProvider, useTheme } from './src/theme/ThemeProvider';
@@ -27,15 +27,16 @@ function SystemAppearance({ appearance }) {
 }
 
 function AppContent() {
+  const { lock } = useStores();
   const isReady = useLaunch();
   const [appearance] = useSetting('appearance');
+  // Outside the error boundary, so that leaving the app from the error screen also locks it.
+  useAppStateChange(lock.handleAppStateChange);
   if (!isReady) return null;
   return (
     <ThemeProvider appearance={appearance}>
       <SystemAppearance appearance={appearance} />
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
+      <RootNavigator />
     </ThemeProvider>
   );
 }
@@ -44,6 +45,9 @@ export default function App({ services }) {
   const [stores, setStores] = useState(() => createStores(services));
   // New stores are unloaded, so `AppContent` unmounts every screen until they are ready.
   const restartApp = useCallback(() => setStores(createStores(services)), [services]);
+  useEffect(() => {
+    services.screenPrivacy.enable();
+  }, [services.screenPrivacy]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -2,6 +2,9 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../hooks/useStores';
 import { IntroductionScreen } from '../screens/introduction/IntroductionScreen';
+import { PrivacyCover } from '../screens/lock/PrivacyCover';
+import { ErrorBoundary } from './ErrorBoundary';
+import { LockGate } from './LockGate';
 import { MainNavigator } from './MainNavigator';
 import { RestrictedNavigator } from './RestrictedNavigator';
 
@@ -12,9 +15,18 @@ export function RootNavigator() {
     settings,
     ({ value, problem }) => !value.hasSeenIntroduction && problem === null,
   );
-  return isFirstRun ? (
-    <RestrictedNavigator name="Introduction" component={IntroductionScreen} />
-  ) : (
-    <MainNavigator />
+  return (
+    <>
+      <ErrorBoundary>
+        {isFirstRun ? (
+          <RestrictedNavigator name="Introduction" component={IntroductionScreen} />
+        ) : (
+          <LockGate>
+            <MainNavigator />
+          </LockGate>
+        )}
+      </ErrorBoundary>
+      <PrivacyCover />
+    </>
   );
 }

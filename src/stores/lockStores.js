@@ -1,9 +1,6 @@
-export function createLockStores({ authentication, settings }) {
-  async function requireAuthentication(promptMessage) {
-    if (!settings.getValue().lockEnabled) return true;
-    const result = await authentication.authenticate(promptMessage);
-    return result === 'success' || result === 'unavailable';
-  }
+import { createLockStore } from './lockStore';
+import { createReminderStore } from './reminderStore';
 
-  return { lock: { requireAuthentication } };
+export function createLockStores(dependencies) {
+  return { lock: createLockStore(dependencies), reminder: createReminderStore(dependencies) };
 }

@@ -12,6 +12,9 @@ export const DEFAULT_SETTINGS = {
   hasChatConsent: false,
 };
 
+/** Corrupt settings are not a first run, and may have had the lock on. */
+const RECOVERY_SETTINGS = { hasSeenIntroduction: true, lockEnabled: true };
+
 function isValidSettings(settings) {
   const { hasSeenIntroduction, haptics, lockEnabled, chatEnabled, hasChatConsent } = settings;
   return (
@@ -33,6 +36,12 @@ export function createSettingsStore(dependencies) {
     },
     dependencies,
   );
+
+  store.subscribe(({ problem, value }, previousState) => {
+    if (problem === 'corrupt' && previousState.problem !== 'corrupt') {
+      store.setState({ value: { ...value, ...RECOVERY_SETTINGS } });
+    }
+  });
 
   return { ...store, change: (fields) => store.update((settings) => ({ ...settings, ...fields })) };
 }
