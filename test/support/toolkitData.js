@@ -1,3 +1,5 @@
+import { TOOLS } from '../../src/data/content';
+import { BACKPACK_LIMIT } from '../../src/domain/toolkit';
 import { formatId } from '../../src/stores/ids';
 import { DAY_MS, NOW_MS } from './seedData';
 
@@ -25,4 +27,19 @@ export function buildCustomTool({ daysAgo = 1, ...fields } = {}) {
 export function buildToolUse({ daysAgo = 1, toolId = 'tool-five-senses' } = {}) {
   const timeMs = NOW_MS - daysAgo * DAY_MS;
   return { id: formatId(timeMs, 'use'), at: new Date(timeMs).toISOString(), toolId };
+}
+
+/** Returns the `toolUses:<month>` records that hold `events`. */
+export function buildToolUseMonths(events) {
+  const months = [...new Set(events.map(({ at }) => at.slice(0, 7)))];
+  return months.map((month) => ({
+    id: month,
+    events: events.filter(({ at }) => at.startsWith(month)),
+    updatedAt: new Date(NOW_MS).toISOString(),
+  }));
+}
+
+/** Returns a toolkit whose Backpack is full, without the first tool, "Five senses". */
+export function buildFullToolkit() {
+  return buildToolkit({ backpackIds: TOOLS.slice(1, BACKPACK_LIMIT + 1).map(({ id }) => id) });
 }
