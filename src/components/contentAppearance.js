@@ -2,6 +2,8 @@ import { formatMinutes } from '../domain/formatting';
 import { isCustomTool, TOOL_CATEGORY_LABELS } from '../domain/tools';
 import { CONTENT_ICONS } from './contentIcons';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const TYPE_APPEARANCES = {
   skill: { label: 'Skill', iconName: 'sprout', accent: 'green' },
   tool: { label: 'Tool', iconName: 'heart-handshake', accent: 'pink' },
@@ -39,9 +41,10 @@ export function getContentAppearance(item) {
 /** Returns `{ icon, accent, caption }` by category, for a list of bundled and custom tools. */
 export function getToolAppearance(tool) {
   if (isCustomTool(tool)) return CUSTOM_TOOL_APPEARANCE;
+  const duration = formatMinutes(tool.durationSec).replace(' ', NO_BREAK_SPACE);
   return {
     icon: CONTENT_ICONS[tool.icon],
     accent: TOOL_CATEGORY_ACCENTS[tool.category],
-    caption: `${TOOL_CATEGORY_LABELS[tool.category]} · ${formatMinutes(tool.durationSec)}`,
+    caption: `${TOOL_CATEGORY_LABELS[tool.category]} · ${duration}`,
   };
 }

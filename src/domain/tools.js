@@ -1,7 +1,6 @@
-import { getContentItem, TOOLS } from '../data/content';
+import { getContentItem } from '../data/content';
 import { formatDay, formatLongDay } from './dates';
 import { formatCount } from './formatting';
-import { filterByTopic } from './topics';
 
 export const TOOL_CATEGORY_LABELS = {
   grounding: 'Grounding',
@@ -34,14 +33,6 @@ export function findTools(toolIds, customToolsById) {
 export function listToolkitTools({ toolIds }, customToolsById) {
   const customToolIds = [...customToolsById.keys()].sort();
   return findTools([...new Set([...toolIds, ...customToolIds])], customToolsById);
-}
-
-/** Returns one `{ key, title, data }` section for each category that has a tool on `topic`. */
-export function getCatalogueSections(topic) {
-  const tools = filterByTopic(TOOLS, topic);
-  return Object.entries(TOOL_CATEGORY_LABELS)
-    .map(([key, title]) => ({ key, title, data: tools.filter((tool) => tool.category === key) }))
-    .filter((section) => section.data.length > 0);
 }
 
 /** `uses` holds the log events of one tool, newest first. */

@@ -32,7 +32,7 @@ function ToolTile({ tool }) {
       <Text
         variant="tileCaption"
         align="center"
-        numberOfLines={3}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         style={styles.tileCaption}
       >

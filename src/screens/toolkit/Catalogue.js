@@ -1,49 +1,47 @@
-import { SectionList, StyleSheet, View } from 'react-native';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { TopicChips } from '../../components/FilterChips';
-import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
+import { RowCard } from '../../components/RowCard';
 import { useBodyStyle } from '../../components/ScrollBody';
-import { SectionHeading } from '../../components/SectionHeading';
-import { getCatalogueSections } from '../../domain/tools';
+import { TOOLS } from '../../data/content';
+import { filterByTopic } from '../../domain/topics';
 import { SPACING } from '../../theme/layout';
 import { BackpackLink } from './BackpackLink';
 import { ToolRow } from './ToolRow';
 
 function renderTool({ item: tool }) {
-  return <ToolRow tool={tool} description={tool.body} style={styles.cell} />;
+  return <ToolRow tool={tool} description={tool.body} />;
 }
 
-function renderCategory({ section }) {
-  return (
-    <View style={styles.cell}>
-      <SectionHeading title={section.title} />
-    </View>
-  );
-}
-
-export function Catalogue({ topic, onTopicChange }) {
-  const bodyStyle = useBodyStyle({ extraBottomPadding: FLOATING_BUTTON_CLEARANCE });
+export function Catalogue({ topic, onTopicChange, onAddCustomTool }) {
+  const bodyStyle = useBodyStyle();
   const header = (
     <View style={styles.header}>
       <BackpackLink />
       <TopicChips value={topic} onChange={onTopicChange} />
     </View>
   );
+  const footer = (
+    <RowCard
+      icon={PencilLine}
+      accent="pink"
+      title="Add a custom tool"
+      caption="Something else works for you? Write it down."
+      onPress={onAddCustomTool}
+    />
+  );
   return (
-    <SectionList
-      sections={getCatalogueSections(topic)}
+    <FlatList
+      data={filterByTopic(TOOLS, topic)}
       renderItem={renderTool}
-      renderSectionHeader={renderCategory}
-      stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
-      contentContainerStyle={[bodyStyle, styles.content]}
+      ListFooterComponent={footer}
+      contentContainerStyle={bodyStyle}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // A gap would also apply to the empty footer cell of each section.
-  content: { gap: 0 },
   header: { gap: SPACING.gap },
-  cell: { marginTop: SPACING.gap },
 });

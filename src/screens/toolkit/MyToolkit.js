@@ -1,6 +1,8 @@
+import Plus from 'lucide-react-native/icons/plus';
+
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/FloatingButton';
 import { UnreadableNotice } from '../../components/LoadStates';
 import { reorderToolkit } from '../../domain/toolkit';
 import { useToolkitTools } from '../../hooks/useSavedTools';
@@ -9,14 +11,15 @@ import { BackpackLink } from './BackpackLink';
 import { SortableToolList } from './SortableToolList';
 import { useToolActions } from './useToolActions';
 
-export function MyToolkit({ onBrowse }) {
+export function MyToolkit({ onBrowse, onAddCustomTool }) {
   const { toolkit } = useStores();
   const { removeToolkitTool } = useToolActions();
   const list = useToolkitTools();
+  const hasTools = list.tools.length > 0;
 
   const header = (
     <>
-      {list.tools.length > 0 && <BackpackLink />}
+      {hasTools && <BackpackLink />}
       <UnreadableNotice {...list.unreadableCounts} singular="custom tool" />
     </>
   );
@@ -26,18 +29,24 @@ export function MyToolkit({ onBrowse }) {
       title="Build your own toolkit"
       message="Tap ♡ on tools that help, or write down something that already works for you."
     >
-      <Button label="Browse tools" variant="secondary" onPress={onBrowse} />
+      <Button label="Browse tools" onPress={onBrowse} />
+      <Button label="Add a custom tool" variant="text" onPress={onAddCustomTool} />
     </EmptyState>
   );
 
   return (
-    <SortableToolList
-      list={list}
-      header={header}
-      emptyState={emptyState}
-      extraBottomPadding={FLOATING_BUTTON_CLEARANCE}
-      onReorder={(ids) => toolkit.update((value) => reorderToolkit(value, ids))}
-      onRemove={removeToolkitTool}
-    />
+    <>
+      <SortableToolList
+        list={list}
+        header={header}
+        emptyState={emptyState}
+        extraBottomPadding={hasTools ? FLOATING_BUTTON_CLEARANCE : 0}
+        onReorder={(ids) => toolkit.update((value) => reorderToolkit(value, ids))}
+        onRemove={removeToolkitTool}
+      />
+      {hasTools && (
+        <FloatingButton icon={Plus} label="Add a custom tool" onPress={onAddCustomTool} />
+      )}
+    </>
   );
 }

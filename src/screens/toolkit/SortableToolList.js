@@ -82,7 +82,7 @@ export function SortableToolList({
         />
       )}
       <Text variant="caption" color="textSecondary">
-        Hold and drag to reorder. Swipe left to remove.
+        Hold to reorder. Swipe left to remove.
       </Text>
     </View>
   );

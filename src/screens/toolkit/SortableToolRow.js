@@ -12,6 +12,8 @@ import { MAX_CHROME_FONT_SCALE } from '../../theme/typography';
 import { ToolRow } from './ToolRow';
 
 const REMOVE_THRESHOLD = 96;
+// Without a delay, a scroll that starts on the handle would also lift the row.
+const HANDLE_DELAY_MS = 100;
 // Wider than any screen, so that a swipe to the right is left to the iOS back gesture.
 const RIGHT_SWIPE_OFFSET = 10_000;
 
@@ -28,9 +30,15 @@ function RemoveBackground() {
 }
 
 // Hidden from screen readers, which use the row's accessibility actions instead.
-function DragHandle({ onPressIn }) {
+function DragHandle({ onDragStart }) {
   return (
-    <Pressable aria-hidden tabIndex={-1} onPressIn={onPressIn} style={styles.handle}>
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      delayLongPress={HANDLE_DELAY_MS}
+      onLongPress={onDragStart}
+      style={styles.handle}
+    >
       <Icon icon={GripVertical} color="outline" />
     </Pressable>
   );
@@ -66,7 +74,7 @@ export function SortableToolRow({ tool, isDragging, onDragStart, onMoveUp, onMov
     >
       <ToolRow
         tool={tool}
-        trailing={<DragHandle onPressIn={onDragStart} />}
+        trailing={<DragHandle onDragStart={onDragStart} />}
         onLongPress={onDragStart}
         accessibilityActions={actions}
         onAccessibilityAction={({ nativeEvent }) => actionHandlers[nativeEvent.actionName]?.()}

@@ -4,21 +4,16 @@ import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { getToolAppearance } from '../../components/contentAppearance';
 import { Footer } from '../../components/Footer';
 import { Hero } from '../../components/Hero';
-import { IconBadge } from '../../components/IconBadge';
 import { TopicLandscape } from '../../components/illustrations/TopicLandscape';
 import { getTopicSky } from '../../components/illustrations/topicPalettes';
 import { MenuButton } from '../../components/MenuButton';
-import { NumberedSteps } from '../../components/NumberedSteps';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { isCustomTool } from '../../domain/tools';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -26,9 +21,9 @@ import { useToolkit } from '../../hooks/useSavedTools';
 import { useStores } from '../../hooks/useStores';
 import { useXpeditionItem } from '../../hooks/useXpeditionItem';
 import { ROUTES } from '../../navigation/routes';
-import { SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { HeartButton } from './HeartButton';
+import { BundledToolSteps, CustomToolSteps } from './ToolSteps';
 import { ToolTimer } from './ToolTimer';
 import { ToolUsage } from './ToolUsage';
 import { useToolActions } from './useToolActions';
@@ -81,7 +76,7 @@ function DoneButton({ toolId }) {
 
 export function ToolDetail({ tool }) {
   const { isDark } = useTheme();
-  const { icon, accent, caption } = getToolAppearance(tool);
+  const { caption } = getToolAppearance(tool);
   const isCustom = isCustomTool(tool);
   const topic = isCustom ? CUSTOM_TOOL_LANDSCAPE : tool.topics[0];
   const gradient = getTopicSky(topic, isDark);
@@ -98,28 +93,10 @@ export function ToolDetail({ tool }) {
           eyebrow={caption}
           title={tool.title}
           gradient={gradient}
-          landscape={<TopicLandscape topic={topic} height={96} />}
+          landscape={<TopicLandscape topic={topic} height={88} />}
         />
-        <Card style={styles.card}>
-          <View style={styles.summary}>
-            <IconBadge icon={icon} accent={accent} />
-            <View style={styles.summaryTexts}>
-              <Text role="heading" variant="label">
-                {isCustom ? 'Your steps' : 'When to use it'}
-              </Text>
-              <ToolUsage toolId={tool.id} />
-            </View>
-          </View>
-          {isCustom ? <Text variant="entry">{tool.steps}</Text> : <Text>{tool.body}</Text>}
-        </Card>
-        {!isCustom && (
-          <Card style={styles.card}>
-            <Text role="heading" variant="heading">
-              Steps
-            </Text>
-            <NumberedSteps steps={tool.steps} accent={accent} />
-          </Card>
-        )}
+        {isCustom ? <CustomToolSteps tool={tool} /> : <BundledToolSteps tool={tool} />}
+        <ToolUsage toolId={tool.id} />
       </ScrollBody>
       <Footer>
         {tool.durationSec ? <ToolTimer durationSec={tool.durationSec} /> : null}
@@ -128,9 +105,3 @@ export function ToolDetail({ tool }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.gap },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  summaryTexts: { flex: 1, gap: 2 },
-});

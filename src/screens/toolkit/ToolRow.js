@@ -20,26 +20,29 @@ export function ToolRow({ tool, description, trailing, style, ...props }) {
   return (
     <Card style={[styles.card, style]}>
       <Touchable
-        aria-label={`${tool.title}, ${caption}`}
-        accessibilityHint={description}
+        aria-label={[tool.title, caption, description].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate(ROUTES.toolDetail, { toolId: tool.id })}
         style={styles.content}
         {...props}
       >
-        <IconBadge icon={icon} accent={accent} />
-        <View style={styles.texts}>
-          <Text variant="label">{tool.title}</Text>
-          <Text variant="tileCaption" color={accent}>
-            {caption}
-          </Text>
-          {description ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {description}
+        <View style={styles.heading}>
+          <IconBadge icon={icon} accent={accent} />
+          <View style={styles.texts}>
+            <Text variant="label">{tool.title}</Text>
+            <Text variant="caption" color={accent}>
+              {caption}
             </Text>
-          ) : null}
+          </View>
         </View>
+        {description ? (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
       </Touchable>
-      <HeartButton tool={tool} />
+      <View style={description ? styles.topButton : undefined}>
+        <HeartButton tool={tool} />
+      </View>
       {trailing}
     </Card>
   );
@@ -47,13 +50,8 @@ export function ToolRow({ tool, description, trailing, style, ...props }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: 4 },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    paddingLeft: 14,
-    paddingVertical: 14,
-  },
+  content: { flex: 1, gap: 10, paddingLeft: 14, paddingVertical: 14 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  topButton: { alignSelf: 'flex-start', marginTop: 14, marginRight: 4 },
   texts: { flex: 1, gap: 2 },
 });

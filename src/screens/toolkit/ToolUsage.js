@@ -1,6 +1,9 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Icon } from '../../components/Icon';
 import { LinkButton } from '../../components/LinkButton';
 import { Text } from '../../components/Text';
 import { describeToolUses } from '../../domain/tools';
@@ -18,8 +21,16 @@ export function ToolUsage({ toolId }) {
   if (status === 'error') return <LinkButton label="Reload history" onPress={toolUses.load} />;
   const uses = events.filter((event) => event.toolId === toolId);
   return (
-    <Text variant="caption" color="textSecondary">
-      {status === 'ready' ? describeToolUses(uses, today) : 'Loading history…'}
-    </Text>
+    <View style={styles.row}>
+      <Icon icon={CalendarCheck} size={18} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {status === 'ready' ? describeToolUses(uses, today) : 'Loading history…'}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 4 },
+  text: { flex: 1 },
+});

@@ -1,8 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ROUTES } from '../../navigation/routes';
@@ -31,11 +29,10 @@ export function ToolkitScreen({ navigation, route }) {
         <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>
       {segment === 'catalogue' ? (
-        <Catalogue topic={topic} onTopicChange={setTopic} />
+        <Catalogue topic={topic} onTopicChange={setTopic} onAddCustomTool={addCustomTool} />
       ) : (
-        <MyToolkit onBrowse={() => setSegment('catalogue')} />
+        <MyToolkit onBrowse={() => setSegment('catalogue')} onAddCustomTool={addCustomTool} />
       )}
-      <FloatingButton icon={Plus} label="Add a custom tool" onPress={addCustomTool} />
     </Screen>
   );
 }
