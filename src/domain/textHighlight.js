@@ -1,24 +1,33 @@
 import { foldText } from './textSearch';
 
-const PASSAGE_LENGTH = 160;
+const PASSAGE_LENGTH = 120;
 // Short enough that the match stays within the two visible lines of a row on a small phone.
 const MAX_LEADING_LENGTH = 18;
-
-/** Returns the index in `text` of the character that folds to the offset `foldedIndex`. */
-function findSourceIndex(text, foldedIndex) {
-  let low = 0;
-  let high = text.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (foldText(text.slice(0, middle + 1)).length > foldedIndex) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
 
 /** Returns `index`, moved back by one when it would split a surrogate pair. */
 function alignToCodePoint(text, index) {
   return text.codePointAt(index - 1) > 0xffff ? index - 1 : index;
+}
+
+/**
+ * Returns the index in `text`, to within one, of the character that folds to the offset
+ * `foldedIndex`. Each step folds half of the remaining range, so the total cost is linear.
+ */
+function findSourceIndex(text, foldedIndex) {
+  let startIndex = 0;
+  let endIndex = text.length;
+  let foldedOffset = foldedIndex;
+  while (endIndex - startIndex > 2) {
+    const middleIndex = alignToCodePoint(text, Math.ceil((startIndex + endIndex) / 2));
+    const foldedLength = foldText(text.slice(startIndex, middleIndex)).length;
+    if (foldedLength > foldedOffset) {
+      endIndex = middleIndex;
+    } else {
+      startIndex = middleIndex;
+      foldedOffset -= foldedLength;
+    }
+  }
+  return startIndex;
 }
 
 /** Returns one line of at most `PASSAGE_LENGTH` characters of `text`, from `startIndex`. */

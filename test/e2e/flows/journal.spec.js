@@ -18,7 +18,7 @@ test('acceptance check 7: an entry survives a reload, and is gone once deleted',
   await app.launch();
   await writeEntry(app, page, 'Still here after a reload');
   await reloadJournal(app, page);
-  await page.getByRole('button', { name: /Still here after a reload$/ }).click();
+  await page.getByRole('button', { name: /^Free write, Still here after a reload/ }).click();
   await app.press('More options');
   await app.press('Delete entry');
   await app.press('Delete');
@@ -39,7 +39,7 @@ test('regression case 12: an entry from Auckland keeps its date in Los Angeles',
   await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Los_Angeles' });
   await page.clock.setSystemTime(Date.parse('2027-03-15T12:00:00-07:00'));
   await reloadJournal(app, page);
-  await expect(page.getByRole('button', { name: /^Free write, Sunday 14 March/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Free write.*Sun 14 March/ })).toBeVisible();
   await app.press('Calendar', 'tab');
   await expect(page.getByRole('button', { name: /^Sunday 14 March, 1 entry/ })).toBeVisible();
 });

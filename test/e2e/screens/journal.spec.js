@@ -35,7 +35,7 @@ test('journal calendar', async ({ app }) => {
   await app.press('Calendar', 'tab');
   await app.checkScreen('journal-calendar');
   await app.press('Previous month');
-  await app.press('Wednesday 30 December 2026');
+  await app.press('Tuesday 29 December 2026');
   await app.checkScreen('journal-calendar-past-day');
   await app.press(/choose month and year$/);
   await app.checkScreen('journal-months');

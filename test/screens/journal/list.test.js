@@ -62,7 +62,7 @@ describe('list', () => {
   test('continues an unfinished guided entry at its step', async () => {
     const entry = buildUnfinishedGuidedEntry({ answerTexts: ['I froze'] });
     await openJournal([entry]);
-    await press(/^Check a thought.*continue at step 2 of/);
+    await press(/^Check a thought.*continue, step 2 of/);
     expect(screen.getByText(entry.answers[1].question)).toBeOnTheScreen();
   });
 
@@ -89,11 +89,15 @@ describe('list', () => {
 });
 
 describe('loading', () => {
-  // One more than the first batch holds, and none today.
-  const PAST_ENTRIES = buildDailyEntries(52, (daysAgo) => ({ text: `Note${daysAgo}` })).slice(1);
+  // Ten more than the first batch holds, and none today.
+  const PAST_ENTRIES = buildDailyEntries(61, (daysAgo) => ({ text: `Note${daysAgo}` })).slice(1);
 
   function failSecondBatch(storage) {
-    storage.failWhen(({ keys }) => keys.includes(`tarn:journal:${PAST_ENTRIES[50].id}`));
+    let batchCount = 0;
+    storage.failWhen(({ method }) => {
+      if (method === 'multiGet') batchCount += 1;
+      return batchCount > 1;
+    });
   }
 
   async function expectStatusInEachView(getStatus) {

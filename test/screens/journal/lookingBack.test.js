@@ -60,12 +60,12 @@ describe('calendar', () => {
     await openView('Entries', [
       buildEntry({ text: 'Auckland', entryDate: '2026-03-08', createdAt }),
     ]);
-    expect(screen.getByLabelText('Free write, Sunday 8 March 2026, Auckland')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Free write, Auckland, Sun 8 March 2026')).toBeOnTheScreen();
   });
 
   test('regression case 13: list and calendar follow a 00:10 entry moved back a day', async () => {
     async function expectPreviousDay() {
-      expect(screen.getByLabelText('Free write, Saturday 9 January, Late')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Free write, Late, Sat 9 January 2027')).toBeOnTheScreen();
       await press('Calendar', 'tab');
       expect(screen.getByLabelText('Saturday 9 January, 1 entry, no mood')).toBeOnTheScreen();
     }

@@ -34,7 +34,7 @@ function formatDayLabel(day, summary, today) {
 }
 
 function getTextColor(summary, isToday) {
-  if (summary) return summary.mood ? 'onMood' : 'text';
+  if (summary?.mood) return 'onMood';
   return isToday ? 'blue' : 'text';
 }
 
@@ -89,9 +89,9 @@ const styles = StyleSheet.create({
   cell: { minHeight: MIN_TOUCH_SIZE + 2, alignItems: 'center', justifyContent: 'center' },
   ring: {
     width: MIN_TOUCH_SIZE,
-    maxWidth: '104%',
+    maxWidth: '100%',
     aspectRatio: 1,
-    padding: 1.5,
+    padding: 1,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: RADII.full,

@@ -6,7 +6,7 @@ import { useBodyStyle } from '../../../components/ScrollBody';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { formatMonth } from '../../../domain/dates';
 import { summarizeEntry } from '../../../domain/entrySummary';
-import { useToday } from '../../../hooks/useNow';
+import { getMonth } from '../../../domain/journalCalendar';
 import { SPACING } from '../../../theme/layout';
 import { EntryRow } from './EntryRow';
 import { EntryRowMenu } from './EntryRowMenu';
@@ -15,12 +15,13 @@ import { useEntryActions } from './useEntryActions';
 const NO_TERMS = [];
 
 function isFirstOfMonth(entries, index) {
-  return entries[index].entryDate.slice(0, 7) !== entries[index - 1]?.entryDate.slice(0, 7);
+  return (
+    index === 0 || getMonth(entries[index].entryDate) !== getMonth(entries[index - 1].entryDate)
+  );
 }
 
 /** A virtualized list of the sorted `entries` with the search `terms` marked. */
 export function EntryList({ entries, terms = NO_TERMS, hasMonthHeadings = false, header, footer }) {
-  const today = useToday();
   const bodyStyle = useBodyStyle({ extraBottomPadding: FLOATING_BUTTON_CLEARANCE });
   const { actions, menuEntry } = useEntryActions();
 
@@ -31,10 +32,10 @@ export function EntryList({ entries, terms = NO_TERMS, hasMonthHeadings = false,
         {hasMonthHeadings && isFirstOfMonth(entries, index) && (
           <SectionHeading title={formatMonth(entry.entryDate)} />
         )}
-        <EntryRow {...summarizeEntry(entry, terms)} terms={terms} today={today} actions={actions} />
+        <EntryRow {...summarizeEntry(entry, terms)} terms={terms} actions={actions} />
       </View>
     ),
-    [entries, terms, hasMonthHeadings, today, actions],
+    [entries, terms, hasMonthHeadings, actions],
   );
 
   return (

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { MoodFace } from '../../../components/illustrations/MoodFace';
 import { Text } from '../../../components/Text';
-import { formatLongDay, formatWeekday } from '../../../domain/dates';
+import { formatWeekday, parseDay } from '../../../domain/dates';
 import { getMoodLabel } from '../../../domain/moods';
 import { RADII, SPACING } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -14,26 +15,29 @@ import { MAX_CHROME_FONT_SCALE } from '../../../theme/typography';
 import { HighlightedText } from './HighlightedText';
 import { getStarActionLabel } from './useEntryActions';
 
-function formatRowLabel({ title, preview, entryDate, mood, isStarred, resumeStep }, today) {
+const NO_TEXT_PREVIEW = 'No words this time';
+
+// The label repeats the visible text in view order, which voice control needs (WCAG 2.5.3).
+function formatRowLabel({ title, preview, entryDate, mood, isStarred, resumeStep }) {
   return [
     title,
-    formatLongDay(entryDate, today),
+    preview || NO_TEXT_PREVIEW,
+    resumeStep && `continue, ${resumeStep}`,
+    format(parseDay(entryDate), 'EEE d MMMM yyyy'),
     mood && `feeling ${getMoodLabel(mood).toLowerCase()}`,
     isStarred && 'starred',
-    resumeStep && `continue at ${resumeStep}`,
-    preview,
   ]
     .filter(Boolean)
     .join(', ');
 }
 
 /** Takes the fields of `summarizeEntry`, and the `actions` of `useEntryActions`. */
-export const EntryRow = memo(function EntryRow({ terms, today, actions, ...summary }) {
+export const EntryRow = memo(function EntryRow({ terms, actions, ...summary }) {
   const { id, title, preview, entryDate, mood, isStarred, resumeStep } = summary;
   const { colors } = useTheme();
   return (
     <Card
-      aria-label={formatRowLabel(summary, today)}
+      aria-label={formatRowLabel(summary)}
       accessibilityActions={[
         { name: 'toggleStar', label: getStarActionLabel(isStarred) },
         { name: 'requestDeletion', label: 'Delete entry' },
@@ -43,14 +47,12 @@ export const EntryRow = memo(function EntryRow({ terms, today, actions, ...summa
       onLongPress={() => actions.openMenu(id)}
       style={styles.row}
     >
-      <View style={styles.date}>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          {formatWeekday(entryDate)}
-        </Text>
-        <Text variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          {Number(entryDate.slice(8))}
-        </Text>
-      </View>
+      {(mood !== null || isStarred) && (
+        <View style={styles.marks}>
+          {mood !== null && <MoodFace mood={mood} />}
+          {isStarred && <Icon icon={Star} size={18} color="orange" fill="star" />}
+        </View>
+      )}
       <View style={styles.texts}>
         <HighlightedText text={title} terms={terms} variant="label" numberOfLines={2} />
         {preview ? (
@@ -62,9 +64,7 @@ export const EntryRow = memo(function EntryRow({ terms, today, actions, ...summa
             numberOfLines={2}
           />
         ) : (
-          <Text color="textSecondary">
-            {mood ? `Feeling ${getMoodLabel(mood).toLowerCase()}` : 'No words yet'}
-          </Text>
+          <Text color="textSecondary">{NO_TEXT_PREVIEW}</Text>
         )}
         {resumeStep && (
           <View style={[styles.resumeBadge, { backgroundColor: colors.blueTint }]}>
@@ -72,18 +72,21 @@ export const EntryRow = memo(function EntryRow({ terms, today, actions, ...summa
           </View>
         )}
       </View>
-      {(mood !== null || isStarred) && (
-        <View style={styles.marks}>
-          {mood !== null && <MoodFace mood={mood} />}
-          {isStarred && <Icon icon={Star} size={18} color="orange" fill="star" />}
-        </View>
-      )}
+      <View style={styles.date}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          {formatWeekday(entryDate)}
+        </Text>
+        <Text variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          {Number(entryDate.slice(8))}
+        </Text>
+      </View>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.gap, paddingLeft: 14 },
+  // Reversed, so that the title precedes the date in view order.
+  row: { flexDirection: 'row-reverse', gap: SPACING.gap, paddingLeft: 14 },
   date: { minWidth: 36, alignItems: 'center' },
   texts: { flex: 1, gap: 3 },
   resumeBadge: {
