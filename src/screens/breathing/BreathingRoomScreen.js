@@ -1,7 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
@@ -10,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeading } from '../../components/SectionHeading';
 import { BREATHING_PATTERNS, EVEN_BREATHING_ID, getContentItem } from '../../data/content';
+import { useLoadedStore } from '../../hooks/useLoadedStore';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/layout';
@@ -59,11 +58,7 @@ function SessionSetup({ choice, onChange }) {
 
 export function BreathingRoomScreen() {
   const { breathingChoice } = useStores();
-  const { status, value } = useStore(breathingChoice);
-
-  useEffect(() => {
-    breathingChoice.load();
-  }, [breathingChoice]);
+  const { status, value } = useLoadedStore(breathingChoice);
 
   return (
     <Screen title="Breathing Room">

@@ -1,7 +1,5 @@
 import Wind from 'lucide-react-native/icons/wind';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { EmptyState } from '../../components/EmptyState';
 import { MoodFace } from '../../components/illustrations/MoodFace';
@@ -12,6 +10,7 @@ import { getContentItem } from '../../data/content';
 import { formatSessionTime } from '../../domain/breathing';
 import { formatDay, formatLongDay } from '../../domain/dates';
 import { getMoodLabel } from '../../domain/moods';
+import { useLoadedStore } from '../../hooks/useLoadedStore';
 import { useToday } from '../../hooks/useNow';
 import { useStores } from '../../hooks/useStores';
 
@@ -43,12 +42,8 @@ function SessionRow({ session: { patternId, at, durationSec, feeling }, today })
 
 export function RecentSessions() {
   const { breathingSessions } = useStores();
-  const { status, events } = useStore(breathingSessions);
+  const { status, events } = useLoadedStore(breathingSessions);
   const today = useToday();
-
-  useEffect(() => {
-    breathingSessions.load();
-  }, [breathingSessions]);
 
   if (status === 'loading') return <LoadingState label="Loading your sessions" />;
   if (status === 'error') {

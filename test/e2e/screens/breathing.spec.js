@@ -1,4 +1,5 @@
 import { buildBreathingMonths, buildBreathingSession } from '../../support/breathingData';
+import { buildProgress, buildProgressValue } from '../../support/xpeditionData';
 import { test } from '../support/fixtures';
 
 const SESSIONS = [
@@ -46,4 +47,12 @@ test('breathing session', async ({ app, page }) => {
   await app.checkScreen('breathing-summary');
   await app.press('Awful', 'radio');
   await app.checkScreen('breathing-summary-support');
+});
+
+test('breathing session with a caution', async ({ app }) => {
+  const progress = buildProgress({ xpeditionId: 'xpedition-before-you-snap' });
+  await app.launch({ data: { xpeditionProgress: buildProgressValue([progress]) } });
+  await app.press(/^Before you snap/);
+  await app.press(/^Box breathing/);
+  await app.checkScreen('breathing-session-caution');
 });

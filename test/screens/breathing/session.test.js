@@ -3,15 +3,16 @@ import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime, press, renderApp } from '../../renderApp';
 import { DAY_MS, NOW_MS, readStoredRecords } from '../../support/seedData';
+import { buildProgress, buildProgressValue } from '../../support/xpeditionData';
 
 /** Advances one second at a time, so that each phase renders. */
 async function advanceSeconds(secondCount) {
   for (let index = 0; index < secondCount; index += 1) await advanceTime(1000);
 }
 
-async function startBoxBreathing({ rounds = 2, settings } = {}) {
-  const breathingChoice = { patternId: 'breathing-box', rounds };
-  const app = await renderApp({ settings, data: { breathingChoice } });
+async function startBoxBreathing() {
+  const breathingChoice = { patternId: 'breathing-box', rounds: 2 };
+  const app = await renderApp({ data: { breathingChoice } });
   await press('Explore', 'tab');
   await press(/^Breathing Room/);
   await press('Start');
@@ -28,6 +29,13 @@ async function startWhileRestricted() {
   await renderApp({ isFirstRun: true });
   await press('Need help now?');
   await press(/^Breathe while you wait/);
+}
+
+async function startBoxBreathingInXpedition() {
+  const progress = buildProgress({ xpeditionId: 'xpedition-before-you-snap' });
+  await renderApp({ data: { xpeditionProgress: buildProgressValue([progress]) } });
+  await press(/^Before you snap/);
+  await press(/^Box breathing/);
 }
 
 function readSessions({ services }) {
@@ -142,6 +150,29 @@ describe('the end of a session', () => {
     app.services.storage.stopFailing();
     await press('Retry saving');
     expect(readSessions(app)).toHaveLength(1);
+  });
+});
+
+describe('a session in an Xpedition', () => {
+  test('shows the caution of a pattern with holds', async () => {
+    await startBoxBreathingInXpedition();
+    expect(screen.getByText(/can make you dizzy/)).toBeOnTheScreen();
+  });
+
+  test('ticks the item after the last round, also after a switch to even breathing', async () => {
+    await startBoxBreathingInXpedition();
+    await press('Switch to even breathing');
+    await advanceTime(50_000);
+    await press('Done');
+    expect(screen.getByRole('button', { name: /^Box breathing.*Done$/ })).toBeOnTheScreen();
+  });
+
+  test('does not tick the item on Stop', async () => {
+    await startBoxBreathingInXpedition();
+    await advanceTime(16_000);
+    await press('Stop');
+    await press('Done');
+    expect(screen.getByText('0 of 8 done')).toBeOnTheScreen();
   });
 });
 
