@@ -66,7 +66,10 @@ export function createCollection(definition, { storage, writeQueue }) {
   async function readBatch(ids) {
     if (ids.length === 0) return [];
     return storage.multiGet(ids.map(getKey)).then(
-      (pairs) => pairs.map(([, value], index) => parseValue(ids[index], value)),
+      (pairs) => {
+        const valuesByKey = new Map(pairs);
+        return ids.map((id) => parseValue(id, valuesByKey.get(getKey(id))));
+      },
       (error) => readIndividually(ids, error),
     );
   }
