@@ -104,16 +104,20 @@ export async function validateHeader(bytes, crypto) {
   if (bytes.length < readUint32(bytes, FILE_SIZE_OFFSET)) throw new BackupError('truncated');
 }
 
+export async function isCodeCorrect(bytes, code, crypto) {
+  const { codeCheck } = await deriveSecrets(code, readField(bytes, SALT_OFFSET), crypto);
+  return areBytesEqual(codeCheck, readField(bytes, CODE_CHECK_OFFSET));
+}
+
 /** Calls `onChunk(plaintextBytes, progress)` for each chunk of a file with a valid header. */
 export async function decryptChunks(bytes, code, crypto, onChunk) {
-  const { key, codeCheck } = await deriveSecrets(code, readField(bytes, SALT_OFFSET), crypto);
-  if (!areBytesEqual(codeCheck, readField(bytes, CODE_CHECK_OFFSET))) {
-    throw new BackupError('wrongCode');
-  }
+  if (!(await isCodeCorrect(bytes, code, crypto))) throw new BackupError('wrongCode');
+  const { key } = await deriveSecrets(code, readField(bytes, SALT_OFFSET), crypto);
   const fileSize = readUint32(bytes, FILE_SIZE_OFFSET);
   for (let offset = HEADER_SIZE, index = 0; offset < fileSize; index += 1) {
     const start = offset + UINT32_SIZE;
     offset = start + readUint32(bytes, offset);
+    if (offset > fileSize) throw new BackupError('damaged');
     const additionalData = createAdditionalData(bytes, index);
     const decryption = crypto.decrypt(key, bytes.slice(start, offset), additionalData);
     onChunk(await rejectAs('damaged', decryption), offset / fileSize);

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { LinkButton } from '../../components/LinkButton';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from '../../domain/recoveryCode';
+import { StepLayout } from './StepLayout';
+
+/**
+ * Asks for a recovery code, and calls `onSubmit(code)` with a normalized code of the right length.
+ * `backLink` holds the props of a `LinkButton` that returns to the previous step.
+ */
+export function CodeEntryStep({ title, message, text, error, backLink, onChangeText, onSubmit }) {
+  const [hasLengthError, setHasLengthError] = useState(false);
+  const code = normalizeRecoveryCode(text);
+  const lengthError = `A recovery code has ${RECOVERY_CODE_LENGTH} letters and numbers. This one has ${code.length}.`;
+
+  function changeText(nextText) {
+    setHasLengthError(false);
+    onChangeText(nextText);
+  }
+
+  function submitCode() {
+    if (code.length === RECOVERY_CODE_LENGTH) onSubmit(code);
+    else setHasLengthError(true);
+  }
+
+  return (
+    <StepLayout footer={<Button label="Continue" onPress={submitCode} />}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text color="textSecondary">{message}</Text>
+      <TextField
+        label="Recovery code"
+        hint={`${code.length} of ${RECOVERY_CODE_LENGTH}. Capitals, spaces and dashes don’t matter.`}
+        error={hasLengthError ? lengthError : error}
+        value={text}
+        variant="heading"
+        multiline
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onChangeText={changeText}
+        onSubmitEditing={submitCode}
+      />
+      <LinkButton {...backLink} />
+    </StepLayout>
+  );
+}

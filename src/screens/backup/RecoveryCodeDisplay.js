@@ -1,0 +1,58 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { GroupRow, RowGroup } from '../../components/RowGroup';
+import { Text } from '../../components/Text';
+import { splitRecoveryCode } from '../../domain/recoveryCode';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const GROUPS_PER_LINE = 3;
+
+export function RecoveryCodeDisplay({ title, code }) {
+  const { colors } = useTheme();
+  const groups = splitRecoveryCode(code);
+  const lines = [groups.slice(0, GROUPS_PER_LINE), groups.slice(GROUPS_PER_LINE)];
+  // A screen reader would otherwise pronounce each group as a word.
+  const spelledCode = groups.map((group) => [...group].join(' ')).join(', ');
+  return (
+    <>
+      <EmptyState
+        isCompact
+        illustration="lock"
+        title={title}
+        message="You’ll need it to open your backups on another phone."
+      />
+      <Card
+        accessible
+        role="group"
+        aria-label={`Recovery code: ${spelledCode}`}
+        style={[styles.card, { borderColor: colors.primary }]}
+      >
+        <Text selectable variant="title" align="center" style={styles.code}>
+          {lines.map((line) => line.join('  ')).join('\n')}
+        </Text>
+      </Card>
+      <RowGroup>
+        <GroupRow
+          icon={PenLine}
+          label="Keep it off this phone"
+          caption="Write it on paper, or press and hold to copy it to a password manager."
+        />
+        <GroupRow
+          icon={EyeOff}
+          accent="violet"
+          label="Only you have it"
+          caption="If you lose the code and this phone, nobody can open your backups."
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 4, borderWidth: 1.5 },
+  code: { lineHeight: 34, letterSpacing: 0.5 },
+});
