@@ -13,6 +13,7 @@ import { TypingIndicator } from './TypingIndicator';
 import { useResumeTime } from './useResumeTime';
 
 const MINUTE_MS = 60_000;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** What follows the newest message: the typing indicator, and why sending is blocked. */
 export function ConversationStatus({ isOnline, isAwaitingReply }) {
@@ -22,7 +23,7 @@ export function ConversationStatus({ isOnline, isAwaitingReply }) {
 
   function formatResumeTime() {
     const roundedTimeMs = Math.ceil(resumeTimeMs / MINUTE_MS) * MINUTE_MS;
-    return formatTime(roundedTimeMs, locale.uses24HourClock());
+    return formatTime(roundedTimeMs, locale.uses24HourClock()).replace(' ', NO_BREAK_SPACE);
   }
 
   return (

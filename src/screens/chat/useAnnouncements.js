@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useServices } from '../../hooks/useServices';
 import { CRISIS_CARD_MESSAGE } from './CrisisHelpCard';
 import { getFailureText } from './failureText';
@@ -28,14 +29,15 @@ function describeChanges(previousMessages, messages) {
 export function useAnnouncements(messages, isLoading) {
   const navigation = useNavigation();
   const { appState } = useServices();
+  const isLocked = useIsLocked();
   const previousMessagesRef = useRef(null);
 
   useEffect(() => {
     const previousMessages = previousMessagesRef.current;
     previousMessagesRef.current = isLoading ? null : messages;
-    const isVisible = navigation.isFocused() && appState.getCurrent() === 'active';
+    const isVisible = navigation.isFocused() && appState.getCurrent() === 'active' && !isLocked;
     if (previousMessages === null || !isVisible) return;
     const sentences = describeChanges(previousMessages, messages);
     if (sentences.length > 0) AccessibilityInfo.announceForAccessibility(sentences.join(' '));
-  }, [messages, isLoading, navigation, appState]);
+  }, [messages, isLoading, isLocked, navigation, appState]);
 }
