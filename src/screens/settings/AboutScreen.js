@@ -83,7 +83,7 @@ export function AboutScreen() {
       <ScrollBody>
         <Hero
           title="About Tarn"
-          subtitle="A tarn is a small mountain lake"
+          subtitle="A small mountain lake"
           landscape={<Landscape timeOfDay={timeOfDay} />}
         />
         <InfoCard {...LIMITS} />
