@@ -1,35 +1,38 @@
 import { expect, test } from '../support/fixtures';
 
+const LAYOUT_DELAY_MS = 300;
+const ANIMATION_TIMEOUT_MS = 10_000;
+
 function measureDisc(page) {
-  return page
-    .locator('div:has(> svg radialGradient)')
-    .last()
-    .evaluate((disc) => ({
-      width: Math.round(disc.getBoundingClientRect().width),
-      opacity: Number(getComputedStyle(disc).opacity),
-    }));
+  const disc = page.locator('div:has(> svg radialGradient)').last();
+  return disc.evaluate((element) => {
+    const { transform, opacity } = getComputedStyle(element);
+    return { scale: new DOMMatrix(transform).a, opacity: Number(opacity) };
+  });
 }
 
-/** Returns the disc's `{ width, opacity }` early and late in the first inhale. */
-async function measureInhale(app, page) {
-  await app.launch();
-  await app.press('Breathe');
-  await page.getByText('4', { exact: true }).waitFor();
-  const early = await measureDisc(page);
-  await page.getByText('2', { exact: true }).waitFor();
-  return { early, late: await measureDisc(page) };
+async function expectDiscToIncrease(page, property) {
+  const measureProperty = async () => (await measureDisc(page))[property];
+  // The first layout pass resizes the disc.
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const initialValue = await measureProperty();
+  await expect
+    .poll(measureProperty, { timeout: ANIMATION_TIMEOUT_MS })
+    .toBeGreaterThan(initialValue);
 }
 
 test('the circle grows during an inhale', async ({ app, page }) => {
-  const { early, late } = await measureInhale(app, page);
-  expect(late.width).toBeGreaterThan(early.width);
+  await app.launch();
+  await app.press('Breathe');
+  await expectDiscToIncrease(page, 'scale');
 });
 
 test('with Reduce Motion the circle fades at a fixed size', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  const { early, late } = await measureInhale(app, page);
-  expect(late.width).toBe(early.width);
-  expect(late.opacity).toBeGreaterThan(early.opacity);
+  await app.launch();
+  await app.press('Breathe');
+  await expectDiscToIncrease(page, 'opacity');
+  expect((await measureDisc(page)).scale).toBe(1);
 });
 
 test('dragging the slider sets the rounds of the session', async ({ app, page }) => {
@@ -37,7 +40,7 @@ test('dragging the slider sets the rounds of the session', async ({ app, page })
   await app.press('Explore', 'tab');
   await app.press(/^Breathing Room/);
   const { x, y, width, height } = await page.getByRole('slider', { name: 'Rounds' }).boundingBox();
-  const trackY = y + height - 28;
+  const trackY = y + height * 0.7;
   await page.mouse.move(x + width / 4, trackY);
   await page.mouse.down();
   await page.mouse.move(x + width, trackY, { steps: 5 });
