@@ -5,14 +5,12 @@ import { TopicChips } from '../../components/FilterChips';
 import { Screen } from '../../components/Screen';
 import { useBodyStyle } from '../../components/ScrollBody';
 import { SearchField } from '../../components/SearchField';
-import { Text } from '../../components/Text';
 import { createContentIndex, searchContent } from '../../domain/contentSearch';
-import { formatCount } from '../../domain/formatting';
 import { useXpeditionProgress } from '../../hooks/useXpeditionProgress';
 import { SPACING } from '../../theme/layout';
 import { FeatureGrid } from './FeatureGrid';
-import { NoMatchState } from './NoMatchState';
 import { SearchResultRow } from './SearchResultRow';
+import { SearchSummary } from './SearchSummary';
 import { TopicSections } from './TopicSections';
 
 export function ExploreScreen() {
@@ -24,22 +22,19 @@ export function ExploreScreen() {
   const contentIndex = useMemo(() => (isSearching ? createContentIndex() : []), [isSearching]);
   const results = searchContent(contentIndex, query, topic);
 
-  function renderSummary() {
-    if (results.length === 0)
-      return <NoMatchState topic={topic} onClearTopic={() => setTopic(null)} />;
-    return (
-      <Text aria-live="polite" variant="captionStrong" color="textSecondary">
-        {formatCount(results.length, 'result')}
-      </Text>
-    );
-  }
-
   // Everything but the results is in the header, so that the search field never loses its focus.
   const header = (
     <View style={styles.header}>
       <SearchField label="Search skills, tools, prompts" value={query} onChangeText={setQuery} />
       <TopicChips value={topic} onChange={setTopic} />
-      {isSearching && renderSummary()}
+      {isSearching && (
+        <SearchSummary
+          query={query}
+          topic={topic}
+          resultCount={results.length}
+          onClearTopic={() => setTopic(null)}
+        />
+      )}
       {!isSearching && (topic ? <TopicSections topic={topic} /> : <FeatureGrid />)}
     </View>
   );
