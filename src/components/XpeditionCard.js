@@ -21,11 +21,11 @@ export function XpeditionCard({ xpedition, progress, onPress }) {
   return (
     <Card aria-label={`${title}, ${caption}, ${summary}`} onPress={onPress} style={styles.card}>
       <TopicBanner topic={topic}>
-        <Text variant="captionStrong" color="onHeader">
-          {caption}
-        </Text>
         <Text variant="title" color="onHeader">
           {title}
+        </Text>
+        <Text variant="captionStrong" color="onHeader">
+          {caption}
         </Text>
       </TopicBanner>
       <View style={styles.body}>

@@ -22,23 +22,19 @@ export function XpeditionRow({ xpedition, progress, caption, onPress }) {
   return (
     <Card aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <TopicThumbnail topic={xpedition.topic} size={44} />
-      <View style={styles.texts}>
-        <View style={styles.titleRow}>
-          <Text variant="label" style={styles.title}>
-            {xpedition.title}
-          </Text>
-          {isInProgress && (
-            <Text variant="label" color="blue">
-              {percent}%
-            </Text>
-          )}
+      <View style={styles.content}>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text variant="label">{xpedition.title}</Text>
+            {caption ? (
+              <Text variant="caption" color="textSecondary">
+                {caption}
+              </Text>
+            ) : null}
+          </View>
+          {isInProgress && <Text variant="label" color="blue">{`${percent}%`}</Text>}
         </View>
-        {caption ? (
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
-        ) : null}
-        {isInProgress && <ProgressBar percent={percent} label="Progress" style={styles.bar} />}
+        {isInProgress && <ProgressBar percent={percent} label="Progress" />}
       </View>
       {isCompleted && <DoneMark />}
       {!isStarted && <Icon icon={ChevronRight} color="textSecondary" />}
@@ -49,7 +45,6 @@ export function XpeditionRow({ xpedition, progress, caption, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, padding: 14 },
   texts: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', gap: 8 },
-  title: { flex: 1 },
-  bar: { marginTop: 6 },
+  content: { flex: 1, gap: 8 },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
 });

@@ -61,7 +61,7 @@ function XpeditionsBanner({ onPress }) {
           </Text>
           <Text color="onHeader">One challenge, step by step</Text>
         </View>
-        <Landscape timeOfDay="afternoon" height={116} style={styles.bannerLandscape} />
+        <Landscape timeOfDay="afternoon" height={100} style={styles.bannerLandscape} />
       </HorizontalGradient>
     </Touchable>
   );
@@ -114,7 +114,7 @@ export function FeatureGrid() {
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.card, overflow: 'hidden' },
   bannerTexts: { zIndex: 1, gap: 2, padding: SPACING.card, paddingBottom: 0 },
-  bannerLandscape: { marginTop: -24 },
+  bannerLandscape: { marginTop: -12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   tile: { flexGrow: 1, flexBasis: '40%', gap: 2, paddingRight: 10 },
   // The frame clips the circle, because clipping the card itself would remove its shadow on iOS.

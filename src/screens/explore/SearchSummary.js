@@ -36,7 +36,7 @@ export function SearchSummary({ query, topic, resultCount, onClearTopic }) {
       isCompact
       illustration="search"
       title={topic ? `Nothing found in ${TOPIC_LABELS[topic]}` : 'Nothing found'}
-      message="Try one simple word, like “sleep”, “exam” or “friend”."
+      message="Try one word, like “sleep” or “exam”."
     >
       {topic && <Button label="Search all topics" variant="secondary" onPress={onClearTopic} />}
     </EmptyState>

@@ -25,7 +25,7 @@ export function SkillsScreen({ route }) {
       <FilterChips
         name="Approach"
         labels={APPROACH_LABELS}
-        allLabel="All approaches"
+        allLabel="Any approach"
         value={approach}
         onChange={setApproach}
       />
@@ -40,7 +40,7 @@ export function SkillsScreen({ route }) {
     <EmptyState
       illustration="search"
       title="No skills match both"
-      message="There are skills on this topic that take a different approach."
+      message="This topic’s skills take other approaches."
     >
       <Button label="Show all approaches" variant="secondary" onPress={() => setApproach(null)} />
     </EmptyState>

@@ -18,18 +18,14 @@ export function XpeditionCompletion({ xpedition, onReview }) {
   return (
     <ExerciseScreen isClose>
       <ScrollBody isAboveBar>
-        <Completion
-          icon={Flag}
-          title="Xpedition complete"
-          message="You made time for every step, and that takes effort."
-        >
+        <Completion icon={Flag} title="Xpedition complete" message="You made time for every step.">
           <Card style={styles.card}>
             <TopicBanner topic={xpedition.topic}>
-              <Text variant="captionStrong" color="onHeader">
-                {formatXpeditionCaption(xpedition)}
-              </Text>
               <Text variant="title" color="onHeader">
                 {xpedition.title}
+              </Text>
+              <Text variant="captionStrong" color="onHeader">
+                {formatXpeditionCaption(xpedition)}
               </Text>
             </TopicBanner>
             <Text color="textSecondary" style={styles.note}>
