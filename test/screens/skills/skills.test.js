@@ -48,7 +48,7 @@ test('the list marks a skill that has just been practised', async () => {
   await openSkillsStudio();
   await press(SKILL_ROW_NAME);
   await press('Mark practised');
-  await press('Back');
+  await press('Go back');
   expect(screen.getByRole('button', { name: /^Why your body.*Practised$/ })).toBeOnTheScreen();
 });
 

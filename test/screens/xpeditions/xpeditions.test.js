@@ -31,8 +31,8 @@ test('acceptance check 4: two of five items show as 40% on Home, also after a re
   await press(/^The loudest worry/);
   await enterText('Entry text', 'The maths paper.');
   await press('Done');
-  await press('Back');
-  await press('Back');
+  await press('Go back');
+  await press('Go back');
   expect(screen.getByRole('button', { name: ROW_NAME })).toHaveTextContent(/40%/);
   await app.relaunch();
   expect(screen.getByRole('button', { name: ROW_NAME })).toHaveTextContent(/40%/);
@@ -53,7 +53,7 @@ test('Start opens the first item and puts the Xpedition on Home', async () => {
 test('backing out of an item does not tick it', async () => {
   await openStartedXpedition(1);
   await press('Continue');
-  await press('Back');
+  await press('Go back');
   expect(screen.getByText('1 of 5 done')).toBeOnTheScreen();
 });
 
@@ -62,7 +62,7 @@ test('an autosaved entry does not tick its prompt', async () => {
   await press('Continue');
   await enterText('Entry text', 'The maths paper.');
   await advanceTime(3000);
-  await press(/^(Back|Close)$/);
+  await press('Go back');
   expect(screen.getByText('2 of 5 done')).toBeOnTheScreen();
 });
 
