@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getXpedition, XPEDITIONS } from '../../../src/data/content';
+import { getContentItem, getXpedition, XPEDITIONS } from '../../../src/data/content';
 import { createFakeServices } from '../../fakes';
 import { advanceTime, enterText, press, renderApp } from '../../renderApp';
 import { NOW_MS } from '../../support/seedData';
@@ -64,6 +64,20 @@ test('an autosaved entry does not tick its prompt', async () => {
   await advanceTime(3000);
   await press('Go back');
   expect(screen.getByText('2 of 5 done')).toBeOnTheScreen();
+});
+
+test('finishing a guided journal ticks it', async () => {
+  const guide = getContentItem('guided-cope-ahead');
+  const progress = buildProgress({ xpeditionId: 'xpedition-do-it-scared' });
+  await renderApp({ data: { xpeditionProgress: buildProgressValue([progress]) } });
+  await press(/^Do it scared/);
+  await press(new RegExp(`^${guide.title}`));
+  await press('Start');
+  for (let stepIndex = 0; stepIndex < guide.steps.length; stepIndex += 1) {
+    await press(/^(Skip|Finish)/);
+  }
+  await press('Done');
+  expect(screen.getByText('1 of 8 done')).toBeOnTheScreen();
 });
 
 test('a skill that was already practised today can still be ticked', async () => {
