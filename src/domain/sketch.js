@@ -65,6 +65,12 @@ export function getSketchContent(sketch) {
   return JSON.stringify(sketch.strokes);
 }
 
+/** Keeps the newer record, but the local `thumbnailPath`, which describes this phone's PNG. */
+export function mergeSketches(localSketch, backupSketch) {
+  if (backupSketch.updatedAt <= localSketch.updatedAt) return localSketch;
+  return { ...backupSketch, thumbnailPath: localSketch.thumbnailPath };
+}
+
 export function hasInk(strokes) {
   return strokes.some((stroke) => stroke.color !== PAPER_COLOR);
 }

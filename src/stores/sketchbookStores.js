@@ -1,4 +1,4 @@
-import { getSketchContent, isValidSketch } from '../domain/sketch';
+import { getSketchContent, isValidSketch, mergeSketches } from '../domain/sketch';
 import { createRecordStore } from './createRecordStore';
 import { didSucceed } from './didSucceed';
 
@@ -13,7 +13,12 @@ const BATCH_SIZES = { first: 12, max: 48 };
 function createSketchesStore(dependencies) {
   const { sketchStore } = dependencies;
   const records = createRecordStore(
-    { name: 'sketches', isValid: isValidSketch, getContent: getSketchContent },
+    {
+      name: 'sketches',
+      isValid: isValidSketch,
+      getContent: getSketchContent,
+      merge: mergeSketches,
+    },
     dependencies,
     BATCH_SIZES,
   );

@@ -99,3 +99,11 @@ test('compares only the strokes on restore', async () => {
   expect(definition.getContent({ ...SKETCH, thumbnailPath: 'sketches/a.png' })).toEqual(content);
   expect(definition.getContent(EDITED_SKETCH)).not.toEqual(content);
 });
+
+test('does not mark an old PNG as current when a restore brings a newer record', async () => {
+  const { persistence } = await launchStore();
+  const [{ definition }] = persistence.getCollections();
+  const updatedAt = new Date(NOW_MS + DAY_MS).toISOString();
+  const backupSketch = { ...SKETCH, updatedAt, thumbnailPath: 'sketches/a.png' };
+  expect(definition.merge(SKETCH, backupSketch)).toEqual({ ...SKETCH, updatedAt });
+});

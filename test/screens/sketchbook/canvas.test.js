@@ -16,6 +16,7 @@ import {
 } from './sketchbookActions';
 
 const AUTOSAVE_TIMEOUT_MS = 2000;
+const SVG_HOST_TYPES = ['RNSVGSvgView', 'RNSVGSvgViewAndroid'];
 
 async function startNewSketch() {
   const app = await openSketchbook();
@@ -84,6 +85,12 @@ describe('drawing', () => {
     expect(app.readSketches()[0].strokes[0].points).toHaveLength(1);
   });
 
+  test('turns off the back swipe', async () => {
+    await startNewSketch();
+    const nativeScreens = screen.root.findAll((node) => node.type === 'RNSScreen');
+    expect(nativeScreens.at(-1).props.gestureEnabled).toBe(false);
+  });
+
   test('undoes and redoes Clear', async () => {
     await editSketch();
     await pressMenuItem('Clear canvas');
@@ -107,7 +114,7 @@ describe('drawing', () => {
   test('regression case 22: a 30 s stroke over 500 strokes redraws only its own tail', async () => {
     await editSketch(buildSketch({ strokeCount: 500 }));
     const finger = touchCanvas([10, 10]);
-    const getSvgs = () => screen.root.findAll((node) => node.type === 'RNSVGSvgView');
+    const getSvgs = () => screen.root.findAll((node) => SVG_HOST_TYPES.includes(node.type));
     const finishedSvg = getSvgs().find((svg) => findPaths(svg).length === 500);
     const finishedProps = finishedSvg.props;
     moveInZigzag(finger, 0, 30 * 60);

@@ -61,6 +61,7 @@ export function DrawingSurface({ label, paperWidth, isEnabled, onStart, ...strok
       onResponderGrant={handleGrant}
       onResponderMove={handleMove}
       onResponderEnd={handleEnd}
+      onResponderRelease={finishStroke}
       onResponderTerminate={finishStroke}
       style={[StyleSheet.absoluteFill, styles.surface]}
     >
