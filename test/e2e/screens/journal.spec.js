@@ -35,7 +35,7 @@ test('journal calendar', async ({ app }) => {
   await app.press('Calendar', 'tab');
   await app.checkScreen('journal-calendar');
   await app.press('Previous month');
-  await app.press('Tuesday 29 December 2026');
+  await app.press('Monday 28 December 2026');
   await app.checkScreen('journal-calendar-past-day');
   await app.press(/choose month and year$/);
   await app.checkScreen('journal-months');
@@ -60,6 +60,7 @@ test('journal insights with little data', async ({ app }) => {
 
 test('empty and unreadable journal', async ({ app, page }) => {
   await app.launch();
+  await page.getByText('Add tools you like').waitFor();
   await app.setFailure('readFailure');
   await app.press('Journal');
   await app.checkScreen('journal-load-error');

@@ -88,6 +88,27 @@ describe('list', () => {
   });
 });
 
+describe('opened on a topic', () => {
+  async function openFearPrompts() {
+    await renderApp();
+    await press('Explore', 'tab');
+    await press('Fear', 'radio');
+    await press('See all prompts');
+  }
+
+  test('shows the prompt picker on that topic', async () => {
+    await openFearPrompts();
+    expect(screen.getByText('Surprise me')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Fear' })).toBeChecked();
+  });
+
+  test('keeps the picker closed once it is dismissed', async () => {
+    await openFearPrompts();
+    await press('Dismiss');
+    expect(screen.queryByText('Surprise me')).toBeNull();
+  });
+});
+
 describe('loading', () => {
   // Ten more than the first batch holds, and none today.
   const PAST_ENTRIES = buildDailyEntries(61, (daysAgo) => ({ text: `Note${daysAgo}` })).slice(1);

@@ -15,8 +15,8 @@ const MAX_DAY_FONT_SCALE = 1.15;
 
 // Keyed by mood. The mouth of the mood's face, so that colour is not the only signal.
 const MOUTH_PATHS = {
-  1: 'M2 6q5-9 10 0z',
-  2: 'M2.5 5q4.5-4.5 9 0',
+  1: 'M3 6q4-9 8 0',
+  2: 'M2.5 4.5q4.5-3.5 9 0',
   3: 'M3 3.5h8',
   4: 'M2.5 2q4.5 4.5 9 0',
   5: 'M2 1.5q5 9 10 0z',
@@ -71,7 +71,7 @@ export function DayCell({ day, summary, today, isSelected, onPress }) {
             <Canvas viewBox="0 0 14 7" width={14} height={7} style={styles.mouth}>
               <Path
                 d={MOUTH_PATHS[mood]}
-                fill={mood === 1 || mood === 5 ? colors.onMood : 'none'}
+                fill={mood === 5 ? colors.onMood : 'none'}
                 stroke={colors.onMood}
                 strokeWidth={1.4}
                 strokeLinecap="round"
