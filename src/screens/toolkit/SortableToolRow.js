@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -50,6 +50,7 @@ function DragHandle({ onDragStart }) {
  */
 export function SortableToolRow({ tool, isDragging, onDragStart, onMoveUp, onMoveDown, onRemove }) {
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const actionHandlers = { moveUp: onMoveUp, moveDown: onMoveDown, remove: onRemove };
   const actions = [
     { name: 'moveUp', label: 'Move up' },
@@ -69,11 +70,14 @@ export function SortableToolRow({ tool, isDragging, onDragStart, onMoveUp, onMov
       rightThreshold={REMOVE_THRESHOLD}
       dragOffsetFromLeftEdge={RIGHT_SWIPE_OFFSET}
       renderRightActions={() => <RemoveBackground />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={removeAfterSwipe}
       containerStyle={styles.swipeable}
     >
       <ToolRow
         tool={tool}
+        disabled={isSwiping}
         trailing={<DragHandle onDragStart={onDragStart} />}
         onLongPress={onDragStart}
         accessibilityActions={actions}

@@ -1,22 +1,19 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Icon } from '../../components/Icon';
 import { LinkButton } from '../../components/LinkButton';
 import { Text } from '../../components/Text';
 import { describeToolUses } from '../../domain/tools';
+import { useLoadedStore } from '../../hooks/useLoadedStore';
 import { useToday } from '../../hooks/useNow';
 import { useStores } from '../../hooks/useStores';
 
 /** Says how often the tool `toolId` was used. */
 export function ToolUsage({ toolId }) {
   const { toolUses } = useStores();
-  const { status, events } = useStore(toolUses);
+  const { status, events } = useLoadedStore(toolUses);
   const today = useToday();
-
-  useEffect(() => void toolUses.load(), [toolUses]);
 
   if (status === 'error') return <LinkButton label="Reload history" onPress={toolUses.load} />;
   const uses = events.filter((event) => event.toolId === toolId);

@@ -107,6 +107,7 @@ test('a swiped custom tool slides back when its deletion is cancelled', async ({
   await app.press('Cancel');
 
   await expect(getRows(page)).toBeInViewport({ ratio: 1 });
+  await expect(getRows(page)).toBeEnabled();
 });
 
 test('a vertical swipe scrolls a full Backpack', async ({ app, page }) => {
