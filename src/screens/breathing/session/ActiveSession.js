@@ -27,7 +27,8 @@ const MIN_WINDOW_HEIGHT_FOR_LANDSCAPE = 740;
 export function ActiveSession({ pattern, rounds, notice, onEnd }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const showsLandscape = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LANDSCAPE;
+  const { height, fontScale } = useWindowDimensions();
+  const showsLandscape = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_LANDSCAPE;
   const totalSec = getTotalSec(pattern, rounds);
   const { timer, isRunning, elapsedSec } = useSessionTimer(totalSec, onEnd);
   const position = getSessionPosition(pattern, elapsedSec);

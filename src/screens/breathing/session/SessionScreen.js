@@ -5,6 +5,7 @@ import { DEFAULT_ROUNDS, getRoundSec } from '../../../domain/breathing';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useStores } from '../../../hooks/useStores';
 import { useXpeditionItem } from '../../../hooks/useXpeditionItem';
+import { ThemeProvider } from '../../../theme/ThemeProvider';
 import { ActiveSession } from './ActiveSession';
 import { SessionCaution } from './SessionCaution';
 import { SessionSummary } from './SessionSummary';
@@ -34,20 +35,23 @@ export function SessionScreen({ route: { params } }) {
   }
 
   if (session) return <SessionSummary pattern={pattern} session={session} />;
+  // The session's background is dark in both themes, and its controls need the matching colours.
   return (
-    <ActiveSession
-      key={patternId}
-      pattern={pattern}
-      rounds={rounds}
-      notice={
-        showsCaution && (
-          <SessionCaution
-            caution={pattern.caution}
-            onSwitchToEven={() => setPatternId(EVEN_BREATHING_ID)}
-          />
-        )
-      }
-      onEnd={endSession}
-    />
+    <ThemeProvider appearance="dark">
+      <ActiveSession
+        key={patternId}
+        pattern={pattern}
+        rounds={rounds}
+        notice={
+          showsCaution && (
+            <SessionCaution
+              caution={pattern.caution}
+              onSwitchToEven={() => setPatternId(EVEN_BREATHING_ID)}
+            />
+          )
+        }
+        onEnd={endSession}
+      />
+    </ThemeProvider>
   );
 }
