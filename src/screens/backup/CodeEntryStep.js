@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { LinkButton } from '../../components/LinkButton';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from '../../domain/recoveryCode';
 import { StepLayout } from './StepLayout';
@@ -13,6 +15,8 @@ import { StepLayout } from './StepLayout';
  */
 export function CodeEntryStep({ title, message, text, error, backLink, onChangeText, onSubmit }) {
   const [hasLengthError, setHasLengthError] = useState(false);
+  // On a small phone, only the field and its error fit above the keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const code = normalizeRecoveryCode(text);
   const lengthError = `A recovery code has ${RECOVERY_CODE_LENGTH} letters and numbers. This one has ${code.length}.`;
 
@@ -28,10 +32,11 @@ export function CodeEntryStep({ title, message, text, error, backLink, onChangeT
 
   return (
     <StepLayout footer={<Button label="Continue" onPress={submitCode} />}>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
-      <Text color="textSecondary">{message}</Text>
+      {!isKeyboardVisible && (
+        <View>
+          <EmptyState isCompact illustration="lock" title={title} message={message} />
+        </View>
+      )}
       <TextField
         label="Recovery code"
         hint={`${code.length} of ${RECOVERY_CODE_LENGTH}. Capitals, spaces and dashes don’t matter.`}
@@ -39,7 +44,6 @@ export function CodeEntryStep({ title, message, text, error, backLink, onChangeT
         value={text}
         variant="heading"
         multiline
-        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -63,15 +63,15 @@ function ExportFlow() {
       />
       {hasEntries ? (
         <>
-          <EmptyState
-            illustration="journal"
-            title={`${formatCount(recordsById.size, 'entry', 'entries')} in one text file`}
-            message="To read, print or keep. To move phones, make a backup instead."
-          />
           <Notice
             icon={LockOpen}
             accent="orange"
             message="This file is not encrypted. Anyone who gets it can read your whole journal."
+          />
+          <EmptyState
+            illustration="journal"
+            title={`${formatCount(recordsById.size, 'entry', 'entries')} in one text file`}
+            message="To read, print or keep. To move phones, make a backup instead."
           />
         </>
       ) : (

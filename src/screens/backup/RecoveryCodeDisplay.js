@@ -23,7 +23,7 @@ export function RecoveryCodeDisplay({ title, code }) {
         isCompact
         illustration="lock"
         title={title}
-        message="You’ll need it to open your backups on another phone."
+        message="It opens your backups on a new phone."
       />
       <Card
         accessible

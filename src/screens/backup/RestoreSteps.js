@@ -13,7 +13,6 @@ import { Completion } from '../../components/Completion';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { GroupRow, RowGroup } from '../../components/RowGroup';
-import { Text } from '../../components/Text';
 import { formatDay, formatLongDay, formatTime } from '../../domain/dates';
 import { formatCount } from '../../domain/formatting';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -83,10 +82,12 @@ export function RestorePreview({ backup, problem, onRestore, onCancel }) {
   return (
     <StepLayout footer={footer}>
       <ProblemNotice message={RESTORE_PROBLEM_MESSAGES[problem]} />
-      <Text role="heading" variant="title">
-        In this backup
-      </Text>
-      <Text color="textSecondary">{`Made on ${day} at ${time}.`}</Text>
+      <EmptyState
+        isCompact
+        illustration="backup"
+        title="In this backup"
+        message={`Made on ${day} at ${time}.`}
+      />
       <RecordCounts counts={backup.counts} />
       <Notice
         icon={ShieldCheck}

@@ -14,7 +14,7 @@ export const BACKUP_PROBLEM_MESSAGES = {
 
 export const RESTORE_PROBLEM_MESSAGES = {
   notBackup:
-    'That isn’t a Tarn backup. Look for a file with a name like tarn-backup.tarn, and unzip it first if it’s zipped. Nothing has changed.',
+    'That isn’t a Tarn backup. Look for a file that ends in .tarn, and unzip it first if it’s zipped. Nothing has changed.',
   wrongCode: 'That code doesn’t open this backup. Check each character and try again.',
   truncated:
     'That file is incomplete. It may not have finished downloading or copying, so get it again. Nothing has changed.',

@@ -29,7 +29,7 @@ export function BackupSuggestion({ entryCount }) {
           Your journal lives only on this phone. A backup keeps it if the phone is lost.
         </Text>
         <View style={styles.actions}>
-          <LinkButton label="Make a backup" onPress={() => navigation.navigate(ROUTES.backup)} />
+          <LinkButton label="Back up" onPress={() => navigation.navigate(ROUTES.backup)} />
           <LinkButton label="No thanks" color="textSecondary" onPress={backup.dismissSuggestion} />
         </View>
       </View>

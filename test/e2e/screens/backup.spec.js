@@ -27,7 +27,7 @@ test('backup and restore', async ({ app, page }) => {
   await app.launch({ data: { journal: ENTRIES } });
   await app.press('Journal');
   await app.checkScreen('backup-suggestion');
-  await app.press('Make a backup');
+  await app.press('Back up');
   await app.checkScreen('backup');
   await app.press('Set up backup');
   await app.checkScreen('backup-code');

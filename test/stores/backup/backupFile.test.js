@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encryptChunks, MAX_BACKUP_MEGABYTES } from '../../../src/stores/backup/fileFormat';
 import { createFakeCrypto } from '../../fakes/crypto';
