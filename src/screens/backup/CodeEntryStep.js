@@ -1,10 +1,12 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { IconBadge } from '../../components/IconBadge';
 import { LinkButton } from '../../components/LinkButton';
+import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from '../../domain/recoveryCode';
 import { StepLayout } from './StepLayout';
@@ -33,8 +35,14 @@ export function CodeEntryStep({ title, message, text, error, backLink, onChangeT
   return (
     <StepLayout footer={<Button label="Continue" onPress={submitCode} />}>
       {!isKeyboardVisible && (
-        <View>
-          <EmptyState isCompact illustration="lock" title={title} message={message} />
+        <View style={styles.heading}>
+          <IconBadge icon={KeyRound} accent="violet" size={52} />
+          <Text role="heading" variant="title" align="center">
+            {title}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
         </View>
       )}
       <TextField
@@ -57,3 +65,7 @@ export function CodeEntryStep({ title, message, text, error, backLink, onChangeT
     </StepLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: 8, paddingVertical: 8 },
+});
