@@ -27,11 +27,9 @@ export function StackNavigator({ rootName, rootComponent, routeNames, ...contain
           <NavigationContainer theme={theme} {...containerProps}>
             <Stack.Navigator screenOptions={screenOptions}>
               <Stack.Screen name={rootName} component={rootComponent} />
-              {routeNames
-                .filter((name) => SCREENS[name])
-                .map((name) => (
-                  <Stack.Screen key={name} name={name} {...SCREENS[name]} />
-                ))}
+              {routeNames.map((name) => (
+                <Stack.Screen key={name} name={name} {...SCREENS[name]} />
+              ))}
             </Stack.Navigator>
           </NavigationContainer>
         </ToastProvider>

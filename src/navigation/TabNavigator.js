@@ -9,11 +9,9 @@ const Tab = createBottomTabNavigator();
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {Object.keys(TABS)
-        .filter((name) => SCREENS[name])
-        .map((name) => (
-          <Tab.Screen key={name} name={name} {...SCREENS[name]} />
-        ))}
+      {Object.keys(TABS).map((name) => (
+        <Tab.Screen key={name} name={name} {...SCREENS[name]} />
+      ))}
     </Tab.Navigator>
   );
 }
