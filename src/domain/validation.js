@@ -15,12 +15,14 @@ export function isStringArray(value) {
 
 /** True for the output of `Date.prototype.toISOString`. */
 export function isTimestamp(value) {
-  return isString(value) && TIMESTAMP_PATTERN.test(value);
+  return isString(value) && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value));
 }
 
-/** True for a `YYYY-MM-DD` string. */
+/** True for a `YYYY-MM-DD` string that names a day of the calendar. */
 export function isDay(value) {
-  return isString(value) && DAY_PATTERN.test(value);
+  if (!isString(value) || !DAY_PATTERN.test(value)) return false;
+  const [year, month, day] = value.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1, day)).getUTCDate() === day;
 }
 
 /** True for an integer from 1 to 5, and for null, which means "not rated". */
