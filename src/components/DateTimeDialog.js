@@ -1,3 +1,4 @@
+import { useAppStateChange } from '../hooks/useAppStateChange';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../theme/ThemeProvider';
 import { Dialog } from './Dialog';
@@ -6,6 +7,11 @@ import { Dialog } from './Dialog';
 export function DateTimeDialog({ title, onCancel, ...pickerProps }) {
   const { DateTimePicker } = useServices();
   const { isDark } = useTheme();
+
+  // Android's picker is a native dialog, which would stay above the lock screen.
+  useAppStateChange((state) => {
+    if (state === 'background') onCancel();
+  });
 
   function renderDialog({ picker, confirm }) {
     const actions = [
