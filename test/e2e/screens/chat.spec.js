@@ -8,13 +8,9 @@ const REPLY = {
   cardIds: ['breathing-even', 'skill-worry-window'],
 };
 
-// A multiline input grows with its text on a phone; a browser's textarea needs this rule.
-const AUTO_GROW_STYLE = { content: 'textarea { field-sizing: content; }' };
-
 /** Opens Chat on a service that gives `responses` in order; null rejects, and then none settles. */
 async function openChat({ app, page }, { responses = [], isConfigured = true, ...seed } = {}) {
   await app.launch(seed);
-  await page.addStyleTag(AUTO_GROW_STYLE);
   await page.evaluate(
     (options) => {
       async function send() {
@@ -84,7 +80,6 @@ test('chat off', async ({ app, page }) => {
 
 test('chat load error', async ({ app, page }) => {
   await app.launch();
-  await page.addStyleTag(AUTO_GROW_STYLE);
   await page.getByRole('tab', { name: 'Chat' }).waitFor();
   await app.setFailure('readFailure');
   await app.press('Chat', 'tab');
