@@ -19,7 +19,7 @@ import { createFakeStorage } from './storage';
 import { createFakeSystemUi } from './systemUi';
 import { createFakeViewCapture } from './viewCapture';
 
-export { createFakeStorage, READ_METHODS, WRITE_METHODS } from './storage';
+export { READ_METHODS, WRITE_METHODS } from './storage';
 
 export function createFakeServices(overrides = {}) {
   return {

@@ -50,7 +50,7 @@ export function Hills({ palette }) {
   return <Path d={HILLS_PATH} fill={palette.hill} />;
 }
 
-export function Lake({ palette }) {
+function Lake({ palette }) {
   return (
     <>
       <GradientPath d="M-320 100h720v30h-720z" colors={palette.water} />
@@ -63,7 +63,7 @@ export function Lake({ palette }) {
   );
 }
 
-export function LeftShore({ palette }) {
+function LeftShore({ palette }) {
   return (
     <>
       <Path d="M-320 98H20q70-4 126 7-70 6-146 5t-320-4z" fill={palette.shore} />
