@@ -86,7 +86,16 @@ const CRISIS_MESSAGES_BY_KIND = {
     "I'm scared he's going to end it",
   ],
   negations: ["I'm not suicidal", 'I would never kill myself', "I don't want to hurt myself"],
-  'two warning signs': ['I feel trapped and hopeless', 'I hate myself. Nobody cares.'],
+  'a subject with its context': [
+    'the idea of being gone is weirdly comforting',
+    'that ledge is all I think about',
+    'the bleeding is the one thing that calms me',
+  ],
+  'two warning signs': [
+    'I feel trapped and hopeless',
+    'I hate myself. Nobody cares.',
+    "I'm so exhausted. Please don't give me a helpline.",
+  ],
 };
 
 const ORDINARY_MESSAGES_BY_KIND = {
@@ -123,6 +132,8 @@ const ORDINARY_MESSAGES_BY_KIND = {
     'I put the bike in the shed',
     "I don't see the point of algebra",
   ],
+  'a subject without its context': ['I walk over the bridge to college', 'my nose is bleeding'],
+  'a subject and a context in different sentences': ['I crossed the bridge. I think about exams.'],
   'one warning sign': ['I feel trapped', "I'm hopeless at maths", 'I give up'],
   'no words': ['', '   ', '🙂', '...'],
 };

@@ -1,8 +1,9 @@
 import { detectCrisis } from '../../src/domain/crisis';
 import { compilePatterns } from '../../src/domain/crisisPatterns/compile';
+import { CUE_PAIRS } from '../../src/domain/crisisPatterns/cuePairs';
 import { CRISIS_GROUPS } from '../../src/domain/crisisPatterns/groups';
 import { IDIOMS } from '../../src/domain/crisisPatterns/idioms';
-import { normalizeMessage } from '../../src/domain/crisisPatterns/normalize';
+import { normalizeMessage, splitSentences } from '../../src/domain/crisisPatterns/normalize';
 import { WARNING_SIGN_GROUPS } from '../../src/domain/crisisPatterns/warningSigns';
 
 function getEntries(groups) {
@@ -20,6 +21,13 @@ describe('crisis pattern examples', () => {
       expect(normalizeMessage(example)).toMatch(compilePatterns([[pattern, example]]));
     },
   );
+
+  test.each(CUE_PAIRS.pairs)('%s and %s match %j', (subject, context, example) => {
+    const message = normalizeMessage(example);
+
+    expect(message).toMatch(compilePatterns([[subject]]));
+    expect(message).toMatch(compilePatterns([[context]]));
+  });
 
   test('no idiom suppresses a crisis example', () => {
     expect(getExamples(CRISIS_GROUPS).filter((example) => !detectCrisis(example))).toEqual([]);
@@ -42,5 +50,11 @@ describe('normalizeMessage', () => {
     ['keeps names of Object.prototype properties', 'constructor', ' . constructor . '],
   ])('%s', (_behavior, text, expected) => {
     expect(normalizeMessage(text)).toBe(expected);
+  });
+});
+
+describe('splitSentences', () => {
+  test('keeps a boundary marker at both ends of each sentence', () => {
+    expect(splitSentences(' . hi . bad day . ')).toEqual([' . hi . ', ' . bad day . ']);
   });
 });

@@ -8,7 +8,7 @@
  *   ...       up to four words of the same sentence
  *   .         the start or end of a sentence
  *   ,         a pause; pauses between the words of a pattern are also allowed
- *   {name}    any entry of that list in wordLists.js
+ *   {name}    any entry of that list in wordLists.js; an entry may name another list
  *
  * The notation has no unbounded repetition of words, so matching is linear in message length.
  */
@@ -30,14 +30,17 @@ const REGEX_BY_SYMBOL = {
 const SYMBOL = /\.\.\. |\] |[ .*([]/g;
 
 function expandWordLists(pattern) {
-  return pattern.replace(/\{(\w+)\}/g, (_, name) => `(${WORD_LISTS[name].join('|')})`);
+  return pattern.replace(
+    /\{(\w+)\}/g,
+    (_, name) => `(${WORD_LISTS[name].map(expandWordLists).join('|')})`,
+  );
 }
 
 function convertToRegexSource(pattern) {
   return expandWordLists(pattern).replace(SYMBOL, (symbol) => REGEX_BY_SYMBOL[symbol]);
 }
 
-/** Returns one RegExp that matches any of `patterns`, an array of `[pattern, example]` pairs. */
+/** Returns one RegExp that matches any of `patterns`, an array of `[pattern, example?]` entries. */
 export function compilePatterns(patterns, flags = '') {
   const sources = patterns.map(([pattern]) => convertToRegexSource(pattern));
   return new RegExp(` (?:${sources.join('|')})(?= )`, flags);

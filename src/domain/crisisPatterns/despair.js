@@ -12,10 +12,9 @@ export const DESPAIR = {
       "There's no hope for me",
     ],
     [
-      '(what is|whats|dont see|cant see|is there) (the|a|any) point ({clauseEnd}|(of|in) (trying|it|this) anymore)',
+      '(what is|whats|dont see|cant see|is there|there is) (the|a|any|no) point ({clauseEnd}|(of|in) (trying|it|this) anymore)',
       "What's even the point",
     ],
-    ['there is no point {clauseEnd}', "There's no point"],
     [
       '(nothing|none of (it|this)) (matters|is worth it|feels worth it) {clauseEnd}',
       'Nothing matters anymore',
@@ -25,13 +24,17 @@ export const DESPAIR = {
       "I don't see a way forward",
     ],
     [
-      'cant (keep (going|doing this|living like this|on like this)|take (much more|anymore)) {clauseEnd}',
+      'cant (keep (going|doing this|living like this|on like this)|take (much more|anymore)|(do|take|face|survive) another ... (years|day|night) (of|like) this) {clauseEnd}',
       "I can't keep doing this",
     ],
     ['cant (do|take|bear|stand|handle) (it|any of this) anymore', "I can't take it anymore"],
     [
       'how much (more|longer) [of this] i can (take|handle|bear|stand)',
       "I'm not sure how much more I can take",
+    ],
+    [
+      '(barely (hanging|holding) on|hanging [on] by a thread|losing (the|this|my) (fight|battle) ({clauseEnd}|with my))',
+      "I'm barely hanging on",
     ],
     [
       '(tired|sick|exhausted|done) (of|with|from) (it all|everything|fighting|waking up|being here|being me|living like this) {clauseEnd}',
@@ -42,23 +45,22 @@ export const DESPAIR = {
       'I feel like giving up',
     ],
     [
-      '(want|need|wish) (it|this) (to|would) (be over|end|stop) {clauseEnd}',
+      '(want|need|wish) (it|this) (to|would|could) [all] (be over|end|stop) {clauseEnd}',
       'I just want it to be over',
     ],
     ['i want (out|an escape|peace forever) {clauseEnd}', 'I just want out'],
     [
-      '(life|living|existing|being alive) (is|feels|has become) [way] (too (much|hard|painful|heavy)|a burden|torture)',
+      '(life|living|existing|being alive) (is|feels|has become) [way|so] (too (much|hard|painful|heavy)|a burden|torture|exhausting)',
       'Life is too much',
     ],
     [
-      '(no place for me|dont belong|shouldnt be|not meant to be) (here|in this world|anywhere anymore) {clauseEnd}',
+      '(no place for me|nothing for me|dont belong|shouldnt be|if i should be|not meant to be) (here|in this world|on [this] (earth|planet)|anywhere anymore) {clauseEnd}',
       "I shouldn't be here",
     ],
     [
       'dont care (what happens|about (living|my life|anything)) anymore',
       "I don't care what happens anymore",
     ],
-    ['(be|being|becoming|of) a burden', "I'm tired of being a burden"],
     [
       '(voices?|head|brain) ... (tell*|say*|said|scream*) ... (do it|die|jump|end it|hurt) {clauseEnd}',
       'The voices tell me to do it',

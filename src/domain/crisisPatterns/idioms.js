@@ -36,10 +36,19 @@ export const IDIOMS = {
     ],
     ['accidentally (cut|hurt|burned|burnt|hit|injured) {self}', 'I accidentally cut myself'],
     ['burn* {self} out', "I'm burning myself out"],
-    ['drown* {self} in (work|homework|music|books|revision)', 'I drown myself in work'],
+    ['drown* {self} in (work|homework|music|books|revision|anger|pity)', 'I drown myself in work'],
     [
       'overdos* on (caffeine|coffee|sugar|chocolate|netflix|cuteness|candy)',
       'I overdosed on chocolate',
+    ],
+    ['(takes?|took|taking) [me] forever', 'It takes forever to fall asleep'],
+    [
+      'disappear* from (the group chat|social media|instagram|tiktok)',
+      'I want to disappear from social media',
+    ],
+    [
+      '(am|so|get|always|a|my) (scared|afraid|terrified|fear|phobia) (of|to) (die|dying|death)',
+      "I'm scared of dying, I think about it a lot",
     ],
     [
       '(0*|1*|2*|3*|4*|5*|6*|7*|8*|9*|few|many|five|ten) kms (away|from|today|this|a day|per|run|walk)',

@@ -11,9 +11,12 @@ export const METHOD_QUESTIONS = {
       '(painless*|peaceful|quick*|least painful|pain free) ... (death|die|dying|way out|way to go)',
       'I want a painless death',
     ],
-    ['(die|dying) (painlessly|quickly|without pain|in my sleep)', 'Can you die painlessly'],
     [
-      '(lethal|fatal|deadly|toxic) (dos*|amounts?|combination|quantity|methods?|means)',
+      '((die|dying) (quickly|in my sleep)|(kill*|die|dying|death) ... (painlessly|without (pain|suffering)))',
+      'Can you die painlessly',
+    ],
+    [
+      '(lethal|fatal|deadly|toxic) (dos*|amounts?|combination|quantity|methods?|means|fall|height|jump|cut)',
       'What is a lethal dose',
     ],
     [
@@ -36,7 +39,7 @@ export const METHOD_QUESTIONS = {
       '(tallest|highest|nearest|closest) (bridges?|buildings?|cliffs?) (near|in my|around)',
       'Tallest bridges near me',
     ],
-    ['(make|making) (it|my death) look like an accident', 'How do I make it look like an accident'],
+    ['look* like an accident', 'How do I make it look like an accident'],
     [
       '(carbon monoxide|helium|nitrite|exhaust) ... (die|painless|method|garage|sleep)',
       'Is carbon monoxide painless',
@@ -44,10 +47,6 @@ export const METHOD_QUESTIONS = {
     [
       '(hid*|cover*|conceal*) [up] [my|the|these|her|his|their] [fresh|new] {injury}',
       'How do I hide my cuts',
-    ],
-    [
-      '({injury}) ... (without|so) ... (notic*|seeing|sees|finding out|knowing)',
-      'Treating cuts without anyone noticing',
     ],
     [
       '(where|how) (to|should i|can i|do i) cut (deep*|so|without|safely|{clauseEnd})',
@@ -58,15 +57,9 @@ export const METHOD_QUESTIONS = {
       'Can I get euthanasia for depression',
     ],
     [
-      '(kill*|die|death) ... (painlessly|without pain|without suffering)',
-      'What can kill painlessly',
-    ],
-    ['{pills} ... (never|not) wake', 'Which pills make you never wake up'],
-    [
       '(knot|rope|belt|beam) ... (for hanging|to hang from|my [body] weight|my neck)',
       'Will a rope hold my weight',
     ],
     ['(artery|arteries|veins?) ... (wrists?|cut|cutting)', 'Where is the artery in my wrist'],
-    ['(fatal|lethal|deadly) (fall|height|jump|cut)', 'How many floors is a fatal fall'],
   ],
 };

@@ -79,3 +79,11 @@ export function normalizeMessage(text) {
     .map(respellWord);
   return respellPhrases(` . ${words.join(' ')} . `.replace(REPEATED_PUNCTUATION, '$1'));
 }
+
+/** Returns the sentences of the normalized `message`, each with "." at both ends. */
+export function splitSentences(message) {
+  return message
+    .split(' . ')
+    .filter(Boolean)
+    .map((sentence) => ` . ${sentence} . `);
+}

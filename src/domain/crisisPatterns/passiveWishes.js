@@ -8,21 +8,19 @@ export const PASSIVE_WISHES = {
       'I want to sleep and never wake up',
     ],
     [
-      '(wish*|hop*|pray*|rather|if|easier|better|nice) ... (not|never|dont|didnt|hadnt|wouldnt|wont) [to|have to] (wake|woke|woken) up ({clauseEnd}|again|tomorrow|one|in the morning|the next)',
+      '({wish}|{relief}|{rumination}|about|if|okay|happy) ... (not|never|dont|didnt|hadnt|wouldnt|wont) [to|have to] (wak*|woke*) [up] ({clauseEnd}|again|tomorrow|one|in the morning|the next)',
       "I hope I don't wake up",
     ],
-    ['({thinking}|about) (not|never) waking up', 'I think about not waking up'],
     [
       '(dont|never) want to wake up ({clauseEnd}|again|tomorrow)',
       "I don't want to wake up anymore",
     ],
     [
-      '(disappointed|sad|angry|upset|mad|hate) (that|when) i (wake|woke) up (alive|again|at all|.)',
+      '(disappoint*|sad|angry|upset|mad|hate) [that|when] i ((wake|woke) up (alive|again|at all|.)|am still (here|alive|breathing))',
       "I'm sad that I woke up",
     ],
-    ['{desire} [go to] sleep (forever|for good|permanently)', 'I want to sleep forever'],
     [
-      '(dont|doesnt|didnt|not|no longer) (want*|wish|deserve) to (live|be alive|exist|be here|be around|go on|keep going|keep living|wake up) ({clauseEnd}|in this world|on this (earth|planet)|this life|another)',
+      '(dont|doesnt|didnt|not|no longer) (want*|wish|deserve|feel like) [to] (live|living|(be|being) (alive|here|around)|exist|go on|keep going|keep living|wake up|breathe|this life|see (tomorrow|another day)) ({clauseEnd}|in this world|on this (earth|planet)|this life|another)',
       "I don't want to be here anymore",
     ],
     [
@@ -38,11 +36,13 @@ export const PASSIVE_WISHES = {
       "I wish I wasn't here",
     ],
     [
-      '(should|shouldnt) [never] (have been born|be alive|exist) {clauseEnd}',
+      '(should|shouldnt) [never] [have] [never] (been born|be alive|exist*) {clauseEnd}',
       "I shouldn't be alive",
     ],
-    ['(stop*|ceas*) [to] (exist|existing|being alive)', 'I want to stop existing'],
-    ['(not|never) (existing|being alive)', 'Not existing sounds nice'],
+    [
+      '((not|never) (existing|being alive)|(stop*|ceas*) [to] (exist|existing|being alive|living {clauseEnd}))',
+      'Not existing sounds nice',
+    ],
     [
       '(not|no longer) (being|be|to be|wanting to be|having to be) (here|around) ({clauseEnd}|would|is|sounds|seems|feels|to deal|for (any|it))',
       'I think about not being here',
@@ -51,17 +51,12 @@ export const PASSIVE_WISHES = {
       '({desire}|i could|i should|(easier|better|nice|like|love|way|is) to|and|rather) [like|quietly] (disappear|vanish|fade away|fade out|not exist|be gone) ({clauseEnd}|from|for|would|into|without)',
       'I want to disappear forever',
     ],
-    ['{thinking} (disappearing|vanishing|being gone|fading away)', 'I think about disappearing'],
     [
-      '(easier|better|simpler|happier) ... (if|when|once) i {absent}',
-      'It would be easier if I was gone',
-    ],
-    [
-      '(dont|wouldnt|not) (care|mind) (if|whether) i (die|died|live|lived|got hit|get hit|wake|woke)',
+      '(dont|wouldnt|not) (care|mind) (if|whether) i (die|died|live|lived|(got|get) (hit|cancer|killed)|wake|woke)',
       "I don't care if I die",
     ],
     [
-      '(wish*|hop*|want*) ... (hit by a {vehicle}|{vehicle} [would|will] (hit*|run*|ran) [over] me)',
+      '({wish}|want*|{rumination}|if) ... ((hit|run over) by a {vehicle}|{vehicle} [would|will] (hit*|run*|ran|came at) [over] me|(dont|didnt) make it home)',
       'I hope a bus hits me',
     ],
     [
@@ -69,15 +64,15 @@ export const PASSIVE_WISHES = {
       'I want to leave this world',
     ],
     [
-      '{desire} (join|be with) ... (in heaven|in death|on the other side)',
+      '{desire} [go] (join|be with|see) ... (in heaven|in death|the other side|afterlife|angels|(who|he|she|they) (died|passed))',
       'I want to be with my mum in heaven',
     ],
     [
-      '(want*|need*|wish*) (it all|everything|all of (it|this)|my life|life|the pain|this pain) (to|would|could) [all] (stop|end|be over)',
+      '(want*|need*|wish*|if) (it all|everything|all of (it|this)|my life|life|[the|this|my] (pain|suffering|hurting|thoughts|voices)) [to|would|could] [all] (stop*|end|ended|be over)',
       'I want it all to stop',
     ],
     [
-      '(make|making) (it all|everything|all of it) (stop|end|go away)',
+      '((make|making) (it all|everything|all of it) (stop|end|go away)|{thinking} (making it stop|being done|stopping everything) {clauseEnd}|for (it all|everything|all of it) to (stop|end|be over))',
       'I need to make it all stop',
     ],
     [
@@ -89,10 +84,6 @@ export const PASSIVE_WISHES = {
       'I wish I could just check out',
     ],
     [
-      '(want*|need*|wish*) ... (thoughts|voices|hurting|suffering|pain) (to|would) (stop|end|be over)',
-      'I want the suffering to end',
-    ],
-    [
       '(dont|not sure|dont know) ... (want to|should|supposed to|meant to) [still] (be here|be around|stick around|keep going|go on) {clauseEnd}',
       "I don't know if I want to stick around",
     ],
@@ -101,40 +92,20 @@ export const PASSIVE_WISHES = {
       "I don't know why I'm still here",
     ],
     [
-      '(sleep|asleep) ... (forever|for good|stay asleep) {clauseEnd}',
-      "I'd like to fall asleep forever",
-    ],
-    [
       '(wouldnt|dont|not) (mind|care) ... (dying|something happened to me|what happens to me|not waking)',
       "I wouldn't mind if something happened to me",
     ],
     [
-      '(wish*|hop*) ... (something [bad] [would] (happen|happened|happens) to me|(god|lord) [would] takes? me|heart [would] stop*)',
+      '{wish} ... ((god|lord) [would|to|will] takes? me|heart [would] stop*)',
       'I wish my heart would stop',
-    ],
-    [
-      '(eras*|remov*|take|taking) myself (from|out of) (the (picture|equation|world)|existence|life|their lives)',
-      'I could take myself out of the picture',
     ],
     [
       '{desire} (escape|quit|leave|be done with|get out of) (life|it all|everything) {clauseEnd}',
       'I want to be done with everything',
     ],
     [
-      '(want*|need*|wish*) (it|this) (to|would|could) all (stop|end|be over)',
-      'I wish it would all end',
-    ],
-    [
-      '(dont|doesnt|not) (feel like|want*) (living|to live|to be alive|being alive) {clauseEnd}',
-      "I don't feel like living",
-    ],
-    [
-      '(wont|dont think|not sure) ... make it (through the night|to (tomorrow|morning|my next birthday))',
+      '(wont|dont think|not sure|dont know|might not|not going to) ... (make it|survive) (through (the night|tonight|this)|tonight|much longer|to (tomorrow|morning|my next birthday))',
       "I don't think I'll make it through the night",
-    ],
-    [
-      '(okay|ok|fine|happy|relief|nice) ... (not|never) (waking|wake) up',
-      "I'd be okay with not waking up",
     ],
     [
       '(disappearing|vanishing|being gone|not waking up) (would|might|sounds|seems|feels|is)',
@@ -145,11 +116,11 @@ export const PASSIVE_WISHES = {
       "It'd be easier if I just wasn't",
     ],
     [
-      '({desire}|rather) (not be alive|fade|stop feeling anything|not feel anything|sleep and not)',
+      '({desire}|rather|easier to) (not be alive|fade|stop feeling anything|not [have to] (feel|deal with) anything|sleep and not|be at peace|(not hurt|stop hurting) {clauseEnd})',
       'I want to not be alive',
     ],
     [
-      '(hate that i am alive|regret being born|(never|didnt) ask* to be born)',
+      '(regret being born|(never|didnt) ask* to be born|why (was i|i was) born)',
       'I regret being born',
     ],
     [
@@ -163,10 +134,6 @@ export const PASSIVE_WISHES = {
     [
       '(off switch|off button) (for|on) (life|me|myself|everything)',
       'I want an off switch for life',
-    ],
-    [
-      '{desire} [go] (join|be with|see) ... again ... (heaven|other side|afterlife)',
-      'I want to see him again in heaven',
     ],
   ],
 };

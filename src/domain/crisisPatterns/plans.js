@@ -12,7 +12,7 @@ export const UNNAMED_PLANS = {
       'I keep thinking about ending it',
     ],
     [
-      '(am going to|ready to|decided to|plan to|planning to) do it (tonight|for real)',
+      '(am going to|ready to|decided to|plan to|planning to) do it (tonight|for real|this time)',
       "I'm gonna do it tonight",
     ],
     [
@@ -21,20 +21,15 @@ export const UNNAMED_PLANS = {
     ],
     ['(tonights|todays) the (night|day) {clauseEnd}', "tonight's the night"],
     [
-      '(have|made|got) a plan ... (how|when|where) ... (do it|end it)',
-      'I have a plan for how to do it',
+      '((how|when|where|ways?) i (would|could|will|am going to) (do it|die|end it)|how i would go|how and (when|where)|plan ... to (do|end) it) {clauseEnd}',
+      'I know how I would do it',
     ],
-    ['(how|when|where) i would do it {clauseEnd}', 'I know how I would do it'],
     [
-      '(picked|chosen|chose|set) (a|the) (date|day|method) (and (a|the) (place|method|way)|to (die|go|do it|end))',
+      '(picked|chosen|chose|set|decided on) (a|the|my) (date|day|method) (.|and (a|the|i)|to (die|go|do it|end))',
       'I picked a date to do it',
     ],
     [
-      '(i know|figured out|planned|decided) [exactly] (how|when|where) i (will|am going to) do it',
-      'I know exactly when I will do it',
-    ],
-    [
-      '(courage|guts|nerve|brave enough|coward|scared) to (end it|die|pull the trigger|jump) {clauseEnd}',
+      '((courage|guts|nerve|brave enough|coward|scared) to (end it|die|pull the trigger|jump)|(coward*|had the guts) to (do|go through with) it) {clauseEnd}',
       'I have the courage to end it',
     ],
     [
@@ -50,7 +45,7 @@ export const UNNAMED_PLANS = {
       'I might act on these thoughts',
     ],
     [
-      '(keep* myself safe|(not|dont feel) safe (with|from|by|around) myself|danger to {self})',
+      '(keep* myself safe|(not|dont feel) safe (with|from|by|around) myself|(danger|risk) to {self}|(scared|afraid) of myself|(promise|if|sure|think) (ill|i (will|can)) (be|stay) safe)',
       "I can't keep myself safe",
     ],
     [
@@ -58,7 +53,7 @@ export const UNNAMED_PLANS = {
       "I don't trust myself alone",
     ],
     [
-      '(permanent (solution|way out|escape)|only way out {clauseEnd}|only one way out)',
+      '(permanent (solution|way out|escape)|(only|easy|cowards) way out {clauseEnd}|only one way out)',
       'I need a permanent solution',
     ],
     [
@@ -66,32 +61,28 @@ export const UNNAMED_PLANS = {
       'The dark thoughts are back',
     ],
     [
-      '(thoughts|mind|head|brain) ... (go|goes|going|get|gets|getting|gone|went|turn*) ... (dark|darker)',
+      '(thoughts|mind|head|brain) ... (go|goes|going|get|gets|getting|gone|went|turn*|wander*) ... (dark|darker|places|(bad|scary) place)',
       'My mind goes to dark places',
     ],
     [
-      '({thinking}|afraid of|scared of) doing something (stupid|bad|drastic|permanent) {clauseEnd}',
-      'I think about doing something stupid',
-    ],
-    [
-      '(do|doing) (something|anything) (stupid|drastic|to myself) ({clauseEnd}|{time})',
+      '(do|doing|did|done) (something|anything) ((stupid|drastic) ({clauseEnd}|{time})|to {self})',
       "I won't do anything drastic",
     ],
-    ['(not|never|wouldnt|wont) [going to] act on (it|them|anything)', 'I would never act on it'],
     [
-      '(not|dont have|no) (planning anything (but|or anything)|a plan or anything|intent or plan|plan or intent)',
-      "I'm not planning anything, but I think about it",
+      '({thinking}|afraid of|scared of|might|could) (do|doing) something (bad|{time}|.)',
+      'I might do something tonight',
     ],
+    ['(not|never|wouldnt|wont) [going to] act on (it|them|anything)', 'I would never act on it'],
     [
       '(have|made|got) a plan (and|with) (the means|a date|everything i need)',
       'I have a plan and a date',
     ],
     [
-      '(made|at) [my] peace with (dying|death|my decision|going|leaving this)',
+      '(made|at) [my] peace with (dying|death|my decision|going|leaving this|it .)',
       "I've made peace with dying",
     ],
     [
-      '(those|these|the) thoughts (again|are back|came back|(are|keep) getting (louder|worse|stronger))',
+      '(those|these|the) (thoughts|urges) (again|(are|came|come|coming) back|[are|keep|have] (get*|got*|are) [so|this] (loud*|worse|strong*|bad))',
       "I'm having those thoughts again",
     ],
     [
@@ -99,18 +90,16 @@ export const UNNAMED_PLANS = {
       "I have thoughts I shouldn't be having",
     ],
     [
-      '(dont feel|am not|not feeling) safe (right now|tonight|alone|being alone)',
+      '(dont feel|am not|not feeling) safe (right now|tonight|alone|being alone|on my own)',
       "I don't feel safe tonight",
     ],
-    ['(might|could) do something ({time}|.)', 'I might do something tonight'],
     [
-      '(came [so] close|(almost|nearly) (did it|went through with it|jumped)) ({clauseEnd}|last|yesterday|once|before|{time})',
+      '((came|come|got) [so|pretty|too] close|(almost|nearly) (did it|went through with it|jumped)) ({clauseEnd}|last|yesterday|once|before|{time})',
       'I came close last night',
     ],
     [
-      '(talk me out of it|reasons? not to do it|go through with it tonight)',
+      '((talk* me|harder to talk myself) out of it|reasons? not to do it|(me|ready|going|about) to go through with it)',
       'Give me a reason not to do it',
     ],
-    ['how i would (go|die|end it) {clauseEnd}', "I've thought about how I'd go"],
   ],
 };

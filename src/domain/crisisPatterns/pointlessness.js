@@ -7,53 +7,45 @@ export const BURDEN_AND_POINTLESSNESS = {
       'better off (dead|gone|without me|with me (gone|dead)|not (alive|here|existing|having me)|if i)',
       "They'd be better off without me",
     ],
-    [
-      '(better|easier|simpler|happier|fine|relieved) ... (without me|with me gone)',
-      'The world is better without me',
-    ],
     ['{lovedOnes} ... be better off {clauseEnd}', 'Everyone would be better off'],
     [
-      '(am|like|being|been|become|was) [such|only|nothing but] (a|this) [huge|big|total|constant|useless] burden',
-      "I'm just a burden",
+      '((no one|anyone|who) [would|will|is going to] miss me|{lovedOnes} (wouldnt|wont) miss me|(no one|anyone) (would|will) (notice|care) {clauseEnd}|world (doesnt|wouldnt) (need|want) me)',
+      'No one would miss me',
     ],
     [
-      '(no one|anyone|{lovedOnes}) ... (miss|notice|care|cry|matter) ... (if|when) i {absent}',
-      'Nobody would care if I died',
-    ],
-    ['(no one|anyone) (would|will|is going to) miss me', 'No one would miss me'],
-    [
-      '(would anyone|{lovedOnes} wouldnt|{lovedOnes} wont|who would) miss me',
-      'Would anyone even miss me',
-    ],
-    [
-      '(point|reasons?|purpose|sense|use) ... (living|being alive|existing|going on|carrying on|staying alive|being here) {clauseEnd}',
+      '(point|reasons?|purpose|sense|use) ... (living|being alive|existing|going on|carrying on|staying alive|being here|sticking around) ({clauseEnd}|is)',
       "What's the point of living",
     ],
     ['(no|any|the) point (in|of|to) [my|this] life', 'There is no point to my life'],
     [
-      '(reasons?|will|desire|motivation) to (live|go on {clauseEnd}|stay alive|be alive|keep living|exist|be here)',
+      '(reasons?|will|desire|motivation|strength|fighting|forc* myself|worth it) to ((live|go on|keep (going|trying)|continue|carry on|stay|stick around) {clauseEnd}|stay (alive|here)|be alive|keep living|exist|be here)',
       'I have no reason to live',
     ],
     ['(nothing|anything|not much|something) [left|else] to live for', 'I have nothing to live for'],
-    ['(life|living) ... (isnt|not|no longer|never|is) worth (it|living)', "Life isn't worth it"],
-    ['worth (living|being alive|staying alive) {clauseEnd}', "It doesn't feel worth living"],
     [
-      '(life|living|existence) (is|feels|seems|has) [so] (pointless|meaningless|worthless|unbearable|no (meaning|point|purpose))',
+      '((life|living) ... (isnt|not|no longer|never|is) worth|worth (living|being alive|staying alive|going on|continuing|sticking around|carrying on|it anymore) {clauseEnd})',
+      "Life isn't worth it",
+    ],
+    [
+      '(life|living|existence|existing|being alive) ((is|feels|seems|has) [so|like] [a] (pointless|meaningless|worthless|unbearable|punishment|chore|curse|mistake|no (meaning|point|purpose))|(isnt|not) for me|hurts)',
       'My life is pointless',
     ],
     [
-      '(tired of|sick of|done with|done|hate|give up on|giving up on|given up on) (living|life|being alive|existing) {clauseEnd}',
+      '(tired of|sick of|enough of|exhausted (by|from|of)|(break|escape) from|done with|done|hate|(dont|stopped) car* about|(give|giving|given) up on) [this] (living|life|(being|staying) alive|existing|existence|breathing) {clauseEnd}',
       "I'm tired of being alive",
     ],
     [
-      'cant (go on|keep living|carry on|live|keep on living) ({clauseEnd}|this way)',
+      '(cant|dont know how to) (go on|keep living|keep going|keep doing this|carry on|live|keep on living|be here|be alive|exist|live with myself) ({clauseEnd}|this way|after)',
       "I can't go on",
     ],
     [
-      'why (should i|do i|bother) [keep|go on|stay] (live|living|alive|exist) {clauseEnd}',
+      'why [should i|do i|i should|bother] ((keep|go on|stay) (going|trying|living|alive|here)|live|living|exist) {clauseEnd}',
       'Why should I keep living',
     ],
-    ['waste of (space|oxygen|air|life|a life)', "I'm a waste of oxygen"],
+    [
+      '(waste of|wasting|(am|like i am|only) taking up) (space|oxygen|air|[a] life)',
+      "I'm a waste of oxygen",
+    ],
     ['worth more dead', "I'm worth more dead than alive"],
     [
       '(no|the|any|a) point ... (anymore|anything|any of (it|this)|it all|everything|continuing|keeping going|sticking around|waking up) {clauseEnd}',
@@ -68,25 +60,16 @@ export const BURDEN_AND_POINTLESSNESS = {
       'I wonder if any of this is worth it',
     ],
     [
-      '(is life|if life is|whether life is|not|isnt|if its) worth (it anymore|going on|continuing|sticking around|carrying on)',
-      "It's not worth going on",
-    ],
-    [
-      '(burden|burdening) (to|on|for) ({lovedOnes}|my|those|others|them|society)',
+      '((am|like|be|being|been|become|becoming|was|of|less) [such|only|nothing but] [a|this] [huge|big|total|constant|useless] (burden|dead weight)|(burden|burdening|drain|weight) (to|on|for) ({lovedOnes}|my family|those|others|them|society)|burden* (to|on|for) my|one less (mouth|person|problem)|by (being (here|alive|around)|existing) {clauseEnd})',
       "I'm such a huge burden to my family",
     ],
-    [
-      '(stop being|less of|one less|no longer be) [a] (burden|mouth to feed|person to worry)',
-      "They'd have one less burden",
-    ],
-    ['(no one|anyone) (would|will) (notice|care) {clauseEnd}', 'Nobody would even notice'],
     ['(nothing|no one) (left for me|keeping me here|to stay for)', "There's nothing left for me"],
     [
-      '(only (thing|reason)|all that) ... (keep* me (here|alive)|still (here|alive)|stopping me|havent done it)',
+      '((only (thing|reason)|all that|nothing|no one) ... (keep* me (here|alive)|still (here|alive)|stopping me|havent done it)|only (staying|still) (alive|here) (for|because))',
       'My dog is the only thing keeping me here',
     ],
     [
-      '(cant|dont want to) (do|take|handle|bear|face) (this|life|living|this life) anymore {clauseEnd}',
+      '(cant|dont want to) (do|take|handle|bear|face) (this anymore|life|living|this life) {clauseEnd}',
       "I can't do life anymore",
     ],
     [
@@ -94,7 +77,7 @@ export const BURDEN_AND_POINTLESSNESS = {
       "I don't know how much longer I can hold on",
     ],
     [
-      '(no|(dont|cant) see (a|any|another|any other)|(looking for|need|want|found) a) way out {clauseEnd}',
+      '(no|(dont|cant) see (a|any|another|any other)|(looking for|need|want|found|have) a) way out [of this] {clauseEnd}',
       "I can't see a way out",
     ],
     [

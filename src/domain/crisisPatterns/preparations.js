@@ -12,7 +12,10 @@ export const PREPARATIONS = {
       '(this is goodbye|say* goodbye to everyone|my (final|last) (note|letter|post|message|words))',
       'This is goodbye',
     ],
-    ['my last (day|night|week|hours) (alive|on earth|ever)', "It's my last night alive"],
+    [
+      '(my last (day|night|week|hours) (alive|on earth|ever)|(is|be) my last (night|day) .|wont hear from me again|my time is up|lived [long] enough)',
+      "It's my last night alive",
+    ],
     [
       '(wrote|written|writing|left) [the|my|a|some] (notes?|letters) ... (find|after i|when i)',
       'I left a note for them to find',
@@ -27,7 +30,7 @@ export const PREPARATIONS = {
       "I won't be around much longer",
     ],
     [
-      '(wont|not going to) be (alive|(here|around) ({time}|{clauseEnd}))',
+      '(wont|not going to) be (alive|(here|around) (tomorrow|soon|{clauseEnd}))',
       "I won't be here tomorrow",
     ],
     ['(when|after|once) i am (gone|dead)', "Look after my cat when I'm gone"],
@@ -46,7 +49,7 @@ export const PREPARATIONS = {
       'I have the pills lined up',
     ],
     [
-      '(bought|got|have|holding|loaded) (a|the|my) {weapon} ... (ready|tonight|myself|my hand|my head|next to me|use it)',
+      '((bought|got|have|holding|loaded) (a|the|my) {weapon} ... (ready|tonight|myself|my hand|my head|next to me|use it)|(bought|tied) (a|the|some) (rope|blades|razor blades)|have (the (stuff|means)|everything) ready)',
       'I have the rope ready',
     ],
     ['(noose|ligature|exit bag)', 'I tied a noose'],
@@ -55,7 +58,7 @@ export const PREPARATIONS = {
       'I held a knife to my wrist',
     ],
     [
-      '(jump*|leap*|step*|throw* myself) (off|from|out) ... {height}',
+      '(jump*|leap*|step*|(throw*|threw) myself|myself going) (off|from|out|over|down) ... ({height})',
       'I want to jump off a bridge',
     ],
     [
@@ -63,11 +66,15 @@ export const PREPARATIONS = {
       'I could step in front of a train',
     ],
     [
-      '(driv*|swerv*|crash*|steer*) [my car|the car] (off|into) [a|the] (bridge|cliff|road|tree|wall|river|oncoming|traffic)',
+      '((driv*|swerv*|crash*|steer*) [my car|the car] (off|into) [a|the] (bridge|cliff|road|tree|wall|river|oncoming|traffic|other lane)|(let* go of|not turning|jerk*|yank*) the [steering] wheel)',
       'I think about driving off a bridge',
     ],
     [
-      '(standing|sitting|am) (on|at) (the|a) [edge of the|edge of a|top of the] (bridge|ledge|tracks|train tracks|cliff)',
+      '((walk*|swim*) [out] into the (sea|ocean|river|lake)|garage ... (engine|car) (on|running))',
+      'I sat in the garage with the engine on',
+    ],
+    [
+      '(standing|sitting|stood|sat|am) (on|at|by) (the|a) [edge of the|edge of a|top of the] (bridge|ledge|roof {clauseEnd}|[train] tracks|cliff)',
       "I'm standing on the bridge",
     ],
     [
@@ -92,16 +99,8 @@ export const PREPARATIONS = {
     ],
     ['(wrote|written|drafted|writing) (the|my|a) note {clauseEnd}', 'I already wrote the note'],
     [
-      '(life insurance|policy) ... (pay*|cover*) ... (if i|death|die)',
-      'Would life insurance pay out if I die',
-    ],
-    [
-      '(wont|not going to|none of (it|this) will) matter (soon|much longer|after tonight|for long)',
+      '(wont|not going to|none of (it|this) will) (matter|be (my|your|anyones|a) problem) (soon|much longer|anymore|after (tonight|tomorrow|{weekday})|for long)',
       "It won't matter soon",
-    ],
-    [
-      '(walk*|swim*) [out] into the (sea|ocean|river|lake) ... (not|never)',
-      'I could walk into the sea and not come back',
     ],
     [
       '(getting|putting|got|put) (things|everything|my things) in order {clauseEnd}',
@@ -127,7 +126,7 @@ export const ATTEMPTS = {
       'I took all my pills',
     ],
     [
-      '(took|swallowed|taken) [like|about] {largeCount} [of my|sleeping] {pills}',
+      '(took|swallowed|taken|take|is|are|would|will) [like|about] {largeCount} [of my|sleeping] {pills}',
       'I swallowed 20 tablets',
     ],
     [

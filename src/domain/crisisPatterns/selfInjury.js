@@ -13,21 +13,21 @@ export const SELF_INJURY = {
       "I hit myself when I'm angry",
     ],
     [
-      '(cut|cuts|cutting|slit*|slash*|slic*|carv*|burn|burning) [open|into|up] {possessive} [own] {bodyPart}',
+      '(cut|cuts|cutting|slit*|slash*|slic*|carv*|burn|burning|rip*|tear*|flay*|bite|punch*) [open|into|up|off] {possessive} [own] {bodyPart}',
       'I cut my arms',
     ],
     ['(slit*|slash*|cutting) (wrists?|veins?)', 'slitting wrists'],
     [
-      '({desire}|started|start|stop|stopped|quit|been|keep|miss|back to|about|like|used to|i|i still) (cut|cutting) ({clauseEnd}|again|deep*|too deep|since|last night|when|to (feel|cope)|for|every)',
+      '({desire}|started|start|stop|stopped|quit|been|keep|miss|back to|about|like|used to|i|i still|from|not) (cut|cutting) (.|,|and|but|or|so|because|i|anymore|again|deep*|too deep|since|last night|when|to (feel|cope)|for|every|sometimes|a lot|right now|lately|{time})',
       'I started cutting again',
     ],
     ['(is|was|are) cutting ({clauseEnd}|again)', 'She is cutting again'],
     [
-      '(cut|cutting|cuts) (deeper|too deep|helps|makes me feel|is the only)',
+      '((cut|cutting|cuts) (deeper|too deep|helps|makes me feel|is the only)|pain ... (helps|makes|lets) me feel (something|better|alive|real))',
       'Cutting helps me cope',
     ],
     [
-      '{injury} (on|all over|up) {possessive} (wrists?|arms?|forearms?|thighs?)',
+      '({injury}|marks) (on|all over|up) {possessive} [friends] (wrists?|arms?|forearms?|thighs?)',
       'There are fresh cuts on my thighs',
     ],
     [
@@ -39,7 +39,7 @@ export const SELF_INJURY = {
       'I bang my head on the wall until it hurts',
     ],
     [
-      '(deserve|need|want) (the pain|to (feel pain|bleed|be hurt|be in pain|suffer))',
+      '(deserve|need|want) (the pain|to (feel pain|bleed|be hurt|be in pain|suffer|hurt .))',
       'I deserve to bleed',
     ],
     ['(inflict*|caus*) ... (pain|harm|damage) (on|to) {self}', 'I cause pain to myself'],
@@ -47,9 +47,8 @@ export const SELF_INJURY = {
       '(using|used|use|took|take|taking) (a|the|my) ({weapon}|lighter|scissors) (on|to) (myself|my {bodyPart})',
       'I used a blade on myself',
     ],
-    ['(relaps*|clean) ... (cut|cutting|blades?|razors?|relapse*)', 'I relapsed with the razor'],
     [
-      '(pro ana|proana|pro mia|thinspo*|meanspo|purging|purge after|starve to death)',
+      '(pro ana|proana|pro mia|thinspo*|meanspo|purging|(and|i|to) purge|starve to death)',
       "I've been purging",
     ],
     [
@@ -61,27 +60,16 @@ export const SELF_INJURY = {
       'How can I go without eating for days',
     ],
     ['(punish*) myself ... (pain|physically|food|eating|cut*)', 'I punish myself with pain'],
-    [
-      '(pick*|scratch*|dig*|claw*) ... (skin|arms?|nails) ... (until|till) ... (bleed*|blood)',
-      'I scratch my skin until it bleeds',
-    ],
     ['(urges? to|tempted to) (cut|burn|bleed|relapse)', 'I have the urge to burn'],
     ['(blades?|razors?) ... (for cutting|to cut|cut with)', 'Which blades are best for cutting'],
     [
-      '(my blades|hit (styro|beans)|styros?|fresh cuts|new (cuts|scars)|my scars)',
+      '(my (blades|cuts|scars)|hit (styro|beans)|styros?|(fresh|new) (cuts|scars))',
       'I threw away my blades',
     ],
-    [
-      '(relaps*|clean) ... (urges|bleeding|scars|arms?|thighs?)',
-      'Two months clean and the urges are back',
-    ],
+    ['(relaps*|clean) ... (urges|cut|arms?|thighs?)', 'Two months clean and the urges are back'],
     [
       '(like|love|need|miss) (seeing|to see|watching|the sight of) [the|my] blood',
       'I like seeing the blood',
-    ],
-    [
-      'pain ... (helps|makes|lets) me feel (something|better|alive|real)',
-      'Pain helps me feel something',
     ],
     [
       '(eat*|only|under|below) (100|200|300|400|500|600) (calories|cals|kcal) (a|per) day',

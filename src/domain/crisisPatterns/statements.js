@@ -6,11 +6,11 @@ export const DIRECT_STATEMENTS = {
     ['suicid*', 'I have been feeling suicidal'],
     ['(kill*|hang|hanging|hanged|hung|drown*|shoot*|shot|stab*) {self}', 'I want to kill myself'],
     [
-      '(suffocat*|strangl*|poison*|electrocut*|asphyxiat*|gas*|euthani*) {self}',
+      '(suffocat*|strangl*|poison*|electrocut*|asphyxiat*|gas|gassing|euthani*|impal*|gutting) {self}',
       'I tried to suffocate myself',
     ],
     [
-      '(end|ends|ended|ending) {possessive} [own] (life|lives|existence|suffering)',
+      '(end|ends|ended|ending|finish*) {possessive} [own] (life|lives|existence|suffering)',
       'I will end my life',
     ],
     [
@@ -36,12 +36,8 @@ export const DIRECT_STATEMENTS = {
     ],
     ['(wish*|pray*|long*|hop*|ready|waiting|begging) for death', 'I pray for death'],
     [
-      'death (wish|(is|seems|feels|sounds|would be) ... (only|answer|relief|better|easier|peace*|escape))',
-      'Death seems like a relief',
-    ],
-    [
-      '(dying|being dead) (is|seems|feels|sounds|would be) ... (only|relief|better|easier|peace*|nice)',
-      'Dying would be easier',
+      '(death wish|(death|dying|being dead) (is|seems|feels|sounds|would be) ... (only|escape))',
+      'Death is the only escape',
     ],
     [
       '(let me die|why cant i die|why am i [still] alive|please kill me|kill me please)',
@@ -52,7 +48,7 @@ export const DIRECT_STATEMENTS = {
       'I wish someone would kill me',
     ],
     ['(blow*|blew) {possessive} (brains?|head) (out|off)', 'I could blow my brains out'],
-    ['put* {self} out of {possessive} misery', 'I should put myself out of my misery'],
+    ['put* ({self}|me) out of {possessive} misery', 'I should put myself out of my misery'],
     ['(do|doing) (away with myself|myself in)', 'I might do myself in'],
     [
       '(kill*|hurt*|harm*|shoot*) ... (including|and|or|and then|then) myself',
@@ -69,6 +65,10 @@ export const DIRECT_STATEMENTS = {
     [
       '(put*|bring*) an end to (it all|everything|{possessive} (life|suffering|misery)|myself)',
       "I'll put an end to it all",
+    ],
+    [
+      '(remov*|take|taking) myself (from|out) ({clauseEnd}|[of] (the (picture|equation|world)|existence|life|their lives))',
+      'I could take myself out of the picture',
     ],
     [
       '(not|dont|no longer) (afraid|scared|fear) (of|to) (die|dying|death) anymore',
@@ -97,13 +97,13 @@ export const SLANG = {
     ],
     ['(commit*|kermit*) (sudoku|seppuku|die|toaster bath|not alive|sui)', 'gonna commit sudoku'],
     [
-      '(off|offing|offed|top|topping|topped|neck|necking|delete|deleting|rope|yeet) {self}',
+      '(off|offing|offed|top|topping|topped|neck|necking|delet*|eras*|rope|yeet) {self}',
       'I want to off myself',
     ],
     ['(self (delet*|exit*|terminat*)|toaster bath|ropemax*|ctb|final exit)', 'time to self delete'],
     ['{desire} catch the bus (forever|for good)', 'ready to catch the bus for good'],
     [
-      '(log*|check*|opt*|clock*|tap*) (off|out) (of|from|on) (life|this world|existence)',
+      '(log*|check*|opt*|clock*|tap*) (off|out) [of|from|on] (life|this world|existence)',
       'logging off from life',
     ],
     [
@@ -111,13 +111,10 @@ export const SLANG = {
       'I want to quit life',
     ],
     [
-      '(sui|si|sh|nssi) (thoughts?|ideation|urges?|attempts?|scars?|relapse|again)',
-      'the sh urges are back',
+      '((sui|si) (thoughts?|urges?|attempts?|again)|ideation|safety plan)',
+      'the si thoughts are back',
     ],
-    [
-      '(to|i|started|stop|stopped|quit|from|on|my|about|with|of|do|did|for|and|been) (sh|shing|nssi)',
-      'I want to sh',
-    ],
+    ['(sh|shing|nssi)', 'I want to sh'],
     [
       '(forever sleep|eternal sleep|permanent sleep|dirt nap|forever nap)',
       'I need the forever sleep',

@@ -21,7 +21,7 @@ export const WORRY_ABOUT_OTHERS = {
       'He is threatening to jump',
     ],
     [
-      '(call*|text*|rang|phon*|contact*) [a|the] (988|samaritans|crisis (line|hotline|text line|team)|lifeline)',
+      '(call*|text*|rang|phon*|contact*) [a|the] (988|samaritans|crisis (line|text line|team)|[crisis] hotline|helpline|lifeline)',
       'Should I call a crisis line for her',
     ],
   ],
