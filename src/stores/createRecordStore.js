@@ -126,6 +126,7 @@ export function createRecordStore(
 
   return {
     ...store,
+    collection,
     loadFirstBatch,
     loadNextBatch: () => loadNextBatch(),
     loadAll,

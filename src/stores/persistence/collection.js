@@ -83,6 +83,11 @@ export function createCollection(definition, { storage, writeQueue }) {
     await write;
   }
 
+  /** Removes the records of `ids` with one storage call. */
+  async function removeBatch(ids) {
+    if (ids.length > 0) await writeQueue.writeBatch(ids.map((id) => [getKey(id), null]));
+  }
+
   return {
     definition,
     getKey,
@@ -91,6 +96,7 @@ export function createCollection(definition, { storage, writeQueue }) {
     read,
     readBatch,
     writeRestored,
+    removeBatch,
     addRestoreListener: (listener) => restoreListeners.push(listener),
     write: (id, record) => writeQueue.write(getKey(id), serializeRecord(record)),
     remove: (id) => writeQueue.write(getKey(id), null),

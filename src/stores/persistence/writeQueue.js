@@ -40,7 +40,6 @@ export function createWriteQueue(storage) {
   }
 
   async function storeManyPairs(pairs) {
-    // A key can be removed while its batch waits in the queue.
     const removedKeys = pairs.filter(([, value]) => value === null).map(([key]) => key);
     const storedPairs = pairs.filter(([, value]) => value !== null);
     if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
