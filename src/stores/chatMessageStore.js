@@ -2,17 +2,9 @@ import { isValidChatMessage } from '../domain/chatMessage';
 import { createRecordStore } from './createRecordStore';
 import { didSucceed } from './didSucceed';
 
-const DEFINITION = { name: 'chat', isValid: isValidChatMessage };
-
-// Bounds the concurrent storage calls, and the failures that one `removeAll` can report.
-const REMOVAL_BATCH_SIZE = 100;
-
 /** The record store of chat messages, with `removeAll`. */
 export function createChatMessageStore(dependencies) {
-  const store = createRecordStore(DEFINITION, dependencies);
-  const collection = dependencies.persistence
-    .getCollections()
-    .find(({ definition }) => definition === DEFINITION);
+  const store = createRecordStore({ name: 'chat', isValid: isValidChatMessage }, dependencies);
   // `listIds` omits an id whose removal failed, so the next attempt takes it from this set.
   const idsToRemove = new Set();
   let activeLoad = null;
@@ -23,16 +15,14 @@ export function createChatMessageStore(dependencies) {
   }
 
   async function removeStoredMessages() {
-    (await collection.listIds()).forEach((id) => idsToRemove.add(id));
-    const ids = [...idsToRemove].sort();
-    for (let index = 0; index < ids.length; index += REMOVAL_BATCH_SIZE) {
-      await Promise.all(ids.slice(index, index + REMOVAL_BATCH_SIZE).map(collection.remove));
-    }
+    const storedIds = await store.collection.listIds();
+    storedIds.forEach((id) => idsToRemove.add(id));
+    await store.collection.removeBatch([...idsToRemove]);
     idsToRemove.clear();
   }
 
   /**
-   * Removes every message, unloaded and unreadable ones too, oldest first and in one state update.
+   * Removes every message, unloaded and unreadable ones too, in one state update.
    * Resolves to whether it succeeded; after a failure the loaded messages stay in the state.
    */
   async function removeAll() {

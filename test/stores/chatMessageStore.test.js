@@ -38,6 +38,13 @@ describe('removeAll', () => {
     expect(getMessageKeys(app)).toEqual([]);
   });
 
+  test('removes 5,000 messages with one storage call', async () => {
+    const app = await launchWithMessages(5000);
+    await app.chatMessages.removeAll();
+    const writes = app.services.storage.calls.filter(({ method }) => WRITE_METHODS.includes(method));
+    expect(writes.map(({ keys }) => keys.length)).toEqual([5000]);
+  });
+
   test('updates the state once', async () => {
     const app = await launchWithMessages(250);
     const listener = jest.fn();
