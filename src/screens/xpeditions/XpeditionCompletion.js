@@ -1,4 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -6,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Completion } from '../../components/Completion';
 import { ExerciseScreen } from '../../components/ExerciseScreen';
 import { Footer } from '../../components/Footer';
+import { ScreenNoticeContext } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { TopicBanner } from '../../components/TopicBanner';
@@ -15,8 +17,10 @@ import { SPACING } from '../../theme/layout';
 
 export function XpeditionCompletion({ xpedition, onReview }) {
   const goBack = useGoBack();
+  const storageNotice = useContext(ScreenNoticeContext);
   return (
     <ExerciseScreen isClose>
+      {storageNotice}
       <ScrollBody isAboveBar>
         <Completion icon={Flag} title="Xpedition complete" message="You made time for every step.">
           <Card style={styles.card}>

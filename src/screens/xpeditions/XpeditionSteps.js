@@ -27,7 +27,7 @@ const RESTART_CONFIRMATION = {
   isDestructive: true,
 };
 
-export function XpeditionSteps({ xpedition, progress, canRestart }) {
+export function XpeditionSteps({ xpedition, progress }) {
   const { isDark } = useTheme();
   const { xpeditions } = useStores();
   const confirm = useConfirm();
@@ -53,7 +53,7 @@ export function XpeditionSteps({ xpedition, progress, canRestart }) {
   return (
     <Screen
       gradient={sky}
-      actions={canRestart && nextItemId && <MenuButton title={title} items={[restartAction]} />}
+      actions={isStarted && nextItemId && <MenuButton title={title} items={[restartAction]} />}
     >
       <ScrollBody isAboveBar>
         <Hero
@@ -81,7 +81,7 @@ export function XpeditionSteps({ xpedition, progress, canRestart }) {
             onPress={openNextItem}
           />
         ) : (
-          <Button {...restartAction} variant="secondary" disabled={!canRestart} />
+          <Button {...restartAction} variant="secondary" />
         )}
       </Footer>
     </Screen>

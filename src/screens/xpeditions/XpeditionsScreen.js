@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { SectionList } from 'react-native';
 
 import { TopicChips } from '../../components/FilterChips';
-import { LoadingState } from '../../components/LoadStates';
 import { Screen } from '../../components/Screen';
 import { useBodyStyle } from '../../components/ScrollBody';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -10,6 +9,7 @@ import { XpeditionCard } from '../../components/XpeditionCard';
 import { listXpeditions } from '../../domain/xpeditions';
 import { useOpenContent } from '../../hooks/useOpenContent';
 import { useXpeditionProgress } from '../../hooks/useXpeditionProgress';
+import { PendingProgress } from './PendingProgress';
 
 const SECTIONS = [
   { title: 'In progress', isMatch: ({ isStarted, isCompleted }) => isStarted && !isCompleted },
@@ -40,8 +40,8 @@ export function XpeditionsScreen({ route }) {
 
   return (
     <Screen title="Xpeditions">
-      {status === 'loading' ? (
-        <LoadingState label="Loading Xpeditions" />
+      {status !== 'ready' ? (
+        <PendingProgress status={status} />
       ) : (
         <SectionList
           sections={sections}

@@ -27,6 +27,8 @@ test('Explore', async ({ app, page }) => {
   await app.press('Search all topics');
   await page.getByLabel('Search skills, tools, prompts').fill('night');
   await app.checkScreen('explore-search');
+  await page.getByLabel('Search skills, tools, prompts').fill('self harm');
+  await app.checkScreen('explore-crisis');
 });
 
 test('Skills Studio', async ({ app, page }) => {
@@ -74,4 +76,24 @@ test('Xpedition completion', async ({ app }) => {
   await app.checkScreen('xpedition-completion');
   await app.press('Look back at the steps');
   await app.checkScreen('xpedition-completed');
+});
+
+test('Xpedition storage failures', async ({ app, page }) => {
+  await app.launch({ data: createProgressData([EXAMS, 4]) });
+  await app.press(/^Steady before exams/);
+  await app.setFailure('storageFull');
+  await app.press('Continue');
+  await app.press('Mark practised');
+  await app.checkScreen('xpedition-completion-unsaved');
+  await page.evaluate(() => {
+    const { storage } = window.tarnDev.services;
+    const { getItem } = storage;
+    storage.getItem = (key) =>
+      key === 'tarn:xpeditionProgress' ? Promise.reject(new Error('disk I/O error')) : getItem(key);
+  });
+  await app.setFailure('storageFull', false);
+  await app.relaunch();
+  await app.press('Explore', 'tab');
+  await app.press(/^Xpeditions/);
+  await app.checkScreen('xpeditions-load-error');
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getContentItem, getXpedition, XPEDITIONS } from '../../../src/data/content';
 import { createFakeServices } from '../../fakes';
+import { WRITE_METHODS } from '../../fakes/storage';
 import { advanceTime, enterText, press, renderApp } from '../../renderApp';
 import { NOW_MS } from '../../support/seedData';
 import { buildPractice, buildPracticeValue } from '../../support/skillData';
@@ -12,8 +13,10 @@ const ROW_NAME = /^Steady before exams/;
 
 async function openStartedXpedition(doneCount, otherData) {
   const progress = buildProgress({ doneItemIds: ITEM_IDS.slice(0, doneCount) });
-  await renderApp({ data: { xpeditionProgress: buildProgressValue([progress]), ...otherData } });
+  const data = { xpeditionProgress: buildProgressValue([progress]), ...otherData };
+  const app = await renderApp({ data });
   await press(ROW_NAME);
+  return app;
 }
 
 async function completeXpedition() {
@@ -93,6 +96,14 @@ test('the last item shows the completion screen', async () => {
   expect(screen.getByRole('heading', { name: 'Xpedition complete' })).toBeOnTheScreen();
 });
 
+test('the completion screen reports a failed write of the last item', async () => {
+  const { services } = await openStartedXpedition(4);
+  services.storage.failCalls(WRITE_METHODS);
+  await press('Continue');
+  await press('Mark practised');
+  expect(screen.getByRole('button', { name: 'Retry saving' })).toBeOnTheScreen();
+});
+
 test('a completed Xpedition reopens on its steps', async () => {
   await completeXpedition();
   await press('Done');
@@ -126,12 +137,39 @@ test('Home shows two of many Xpeditions in progress and links to the rest', asyn
   expect(screen.getByRole('heading', { name: 'In progress' })).toBeOnTheScreen();
 });
 
-test('Home shows no empty state after a failed read, and the progress after a retry', async () => {
-  const services = createFakeServices();
-  services.storage.failWhen(({ keys }) => keys.includes('tarn:xpeditionProgress'));
-  await renderApp({ services, data: { xpeditionProgress: buildProgressValue([buildProgress()]) } });
-  expect(screen.queryByText('Find an Xpedition')).toBeNull();
-  services.storage.stopFailing();
-  await press('Retry loading');
-  expect(screen.getByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
+describe('after a failed read', () => {
+  async function renderWithFailedRead() {
+    const services = createFakeServices();
+    services.storage.failWhen(({ keys }) => keys.includes('tarn:xpeditionProgress'));
+    const data = { xpeditionProgress: buildProgressValue([buildProgress()]) };
+    await renderApp({ services, data });
+    return services.storage;
+  }
+
+  test('Home shows no empty state, and the progress after a retry', async () => {
+    const storage = await renderWithFailedRead();
+    expect(screen.queryByText('Find an Xpedition')).toBeNull();
+    storage.stopFailing();
+    await press('Retry loading');
+    expect(screen.getByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
+  });
+
+  test('the list shows no Xpedition as unstarted, and the progress after a retry', async () => {
+    const storage = await renderWithFailedRead();
+    await press('Explore', 'tab');
+    await press(/^Xpeditions/);
+    expect(screen.queryByRole('button', { name: ROW_NAME })).toBeNull();
+    storage.stopFailing();
+    await press('Retry');
+    expect(screen.getByRole('heading', { name: 'In progress' })).toBeOnTheScreen();
+  });
+
+  test('the detail offers Retry instead of Start', async () => {
+    await renderWithFailedRead();
+    await press('Explore', 'tab');
+    await press('Anxiety', 'radio');
+    await press(ROW_NAME);
+    expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
 });
