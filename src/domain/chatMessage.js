@@ -49,12 +49,14 @@ export function sortMessages(messagesById) {
 
 /**
  * Returns the `messages` field of the request for `message`: the delivered messages before it,
- * then `message`, oldest first. `history` is newest first.
+ * then `message`, oldest first. `history` is newest first. A refused message is omitted, because a
+ * provider's content filter would reject every later request that contained it.
  */
 export function buildRequestMessages(message, history) {
-  const deliveredMessages = history.filter(
-    ({ id, kind, status }) => id < message.id && kind === 'text' && status === 'sent',
-  );
+  const deliveredMessages = history.filter(({ id, role, kind, status }, index) => {
+    const wasRefused = role === 'user' && history[index - 1]?.kind === 'refusal';
+    return id < message.id && kind === 'text' && status === 'sent' && !wasRefused;
+  });
   return [message, ...deliveredMessages]
     .slice(0, MAX_REQUEST_MESSAGE_COUNT)
     .reverse()

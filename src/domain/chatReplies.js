@@ -18,7 +18,7 @@ export const BREAK_REMINDER = {
 const REFUSAL = {
   kind: 'refusal',
   text: "I can't help with that here, but these might:",
-  cardIds: ['tool-five-senses', 'tool-call-for-backup'],
+  cardIds: ['tool-five-senses', 'tool-ask-to-be-heard'],
 };
 
 function normalizePhrase(text) {

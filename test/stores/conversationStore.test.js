@@ -51,6 +51,14 @@ describe('the request', () => {
     expect(getSentTexts(app)).toEqual(['Hello']);
   });
 
+  test('omits a message that was refused, so that it is not refused again', async () => {
+    const app = await launchChatStores({ data: { chat: buildConversation(2) } });
+    app.services.chat.respond = () => ({ reply: '', cardIds: [], refused: true });
+    await app.sendMessage('Filtered text');
+    await app.sendMessage('Hello');
+    expect(getSentTexts(app)).toEqual(['Message 1', 'Message 2', 'Hello']);
+  });
+
   test('ends with the retried message', async () => {
     const failedMessage = buildChatMessage({ minutesAgo: 1.5, status: 'failed', text: 'Retried' });
     const app = await launchChatStores({
