@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
@@ -9,12 +9,16 @@ import { Text } from '../../components/Text';
 import { ThemedTextInput } from '../../components/TextField';
 import { isSendableText, MAX_MESSAGE_LENGTH } from '../../domain/chatMessage';
 import { QUICK_REPLIES } from '../../domain/chatReplies';
+import { detectCrisis } from '../../domain/crisis';
 import { formatCount, formatNumber } from '../../domain/formatting';
 import { CARD_SHADOW, RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_CHROME_FONT_SCALE } from '../../theme/typography';
 
 const COUNTER_THRESHOLD = 900;
+
+// A draft has no maximum length, so `detectCrisis` must not run on each keystroke.
+const CRISIS_CHECK_DEBOUNCE_MS = 400;
 
 function LengthCounter({ length }) {
   if (length < COUNTER_THRESHOLD) return null;
@@ -36,10 +40,20 @@ function LengthCounter({ length }) {
   );
 }
 
-/** `onSubmit(text)` returns whether the text joined the history; only then is the draft emptied. */
-export function Composer({ isOnline, onSubmit }) {
+/**
+ * `onSubmit(text)` returns whether the text joined the history; only then is the draft emptied.
+ * `onCrisisChange(isCrisis)` reports the crisis check of a draft that cannot be submitted.
+ */
+export function Composer({ isOnline, onSubmit, onCrisisChange }) {
   const { colors } = useTheme();
   const [draft, setDraft] = useState('');
+  const canSubmit = isOnline && isSendableText(draft);
+
+  useEffect(() => {
+    if (canSubmit || draft === '') return onCrisisChange(false);
+    const timer = setTimeout(() => onCrisisChange(detectCrisis(draft)), CRISIS_CHECK_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [canSubmit, draft, onCrisisChange]);
 
   function submitDraft() {
     if (onSubmit(draft)) setDraft('');
@@ -69,7 +83,7 @@ export function Composer({ isOnline, onSubmit }) {
           icon={ArrowUp}
           label="Send"
           variant="primary"
-          disabled={!isOnline || !isSendableText(draft)}
+          disabled={!canSubmit}
           onPress={submitDraft}
         />
       </View>

@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LoadErrorState, LoadingState } from '../../components/LoadStates';
@@ -9,6 +9,7 @@ import { useStores } from '../../hooks/useStores';
 import { AiNotice } from './AiNotice';
 import { Composer } from './Composer';
 import { ConsentDialog } from './ConsentDialog';
+import { CRISIS_CARD_ANNOUNCEMENT } from './CrisisHelpCard';
 import { MessageList } from './MessageList';
 import { useAnnouncements } from './useAnnouncements';
 import { useIsOnline } from './useIsOnline';
@@ -22,8 +23,15 @@ export function Conversation() {
   const isOnline = useIsOnline();
   const listRef = useRef(null);
   const [consentMessageId, setConsentMessageId] = useState(null);
+  const [hasCrisisDraft, setHasCrisisDraft] = useState(false);
 
   useAnnouncements(messages, status === 'loading');
+
+  useEffect(() => {
+    if (!hasCrisisDraft) return;
+    listRef.current?.scrollToOffset({ offset: 0 });
+    AccessibilityInfo.announceForAccessibility(CRISIS_CARD_ANNOUNCEMENT);
+  }, [hasCrisisDraft]);
 
   const retryMessage = useCallback(
     (id) => {
@@ -64,7 +72,13 @@ export function Conversation() {
       );
     }
     return (
-      <MessageList ref={listRef} messages={messages} isOnline={isOnline} onRetry={retryMessage} />
+      <MessageList
+        ref={listRef}
+        messages={messages}
+        isOnline={isOnline}
+        hasCrisisDraft={hasCrisisDraft}
+        onRetry={retryMessage}
+      />
     );
   }
 
@@ -72,7 +86,7 @@ export function Conversation() {
     <>
       <AiNotice />
       {renderHistory()}
-      <Composer isOnline={isOnline} onSubmit={submitDraft} />
+      <Composer isOnline={isOnline} onSubmit={submitDraft} onCrisisChange={setHasCrisisDraft} />
       {consentMessageId !== null && (
         <ConsentDialog onAgree={grantConsent} onDecline={() => setConsentMessageId(null)} />
       )}

@@ -9,14 +9,15 @@ import { formatTime } from '../../domain/dates';
 import { useServices } from '../../hooks/useServices';
 import { ROUTES } from '../../navigation/routes';
 import { SPACING } from '../../theme/layout';
+import { CrisisHelpCard } from './CrisisHelpCard';
 import { TypingIndicator } from './TypingIndicator';
 import { useResumeTime } from './useResumeTime';
 
 const MINUTE_MS = 60_000;
 const NO_BREAK_SPACE = '\u00A0';
 
-/** What follows the newest message: the typing indicator, and why sending is blocked. */
-export function ConversationStatus({ isOnline, isAwaitingReply }) {
+/** What follows the newest message: the typing indicator, and the notices about sending. */
+export function ConversationStatus({ isOnline, isAwaitingReply, hasCrisisDraft }) {
   const navigation = useNavigation();
   const { locale } = useServices();
   const resumeTimeMs = useResumeTime();
@@ -50,6 +51,7 @@ export function ConversationStatus({ isOnline, isAwaitingReply }) {
           style={styles.notice}
         />
       )}
+      {hasCrisisDraft && <CrisisHelpCard style={styles.notice} />}
     </>
   );
 }

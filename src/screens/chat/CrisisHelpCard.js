@@ -9,18 +9,19 @@ import { ROUTES } from '../../navigation/routes';
 import { RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 
-export const CRISIS_CARD_MESSAGE =
-  'If you or someone you know might be in danger, please talk to a real person now.';
+const MESSAGE = 'If you or someone you know might be in danger, please talk to a real person now.';
 
-export function CrisisHelpCard() {
+export const CRISIS_CARD_ANNOUNCEMENT = `${MESSAGE} Crisis Help is in the chat.`;
+
+export function CrisisHelpCard({ style }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   return (
-    <View style={[styles.card, { backgroundColor: colors.crisisBackground }]}>
+    <View style={[styles.card, { backgroundColor: colors.crisisBackground }, style]}>
       <Text role="heading" variant="heading" color="onCrisis">
         You don’t have to face this alone
       </Text>
-      <Text color="onCrisisSecondary">{CRISIS_CARD_MESSAGE}</Text>
+      <Text color="onCrisisSecondary">{MESSAGE}</Text>
       <Touchable
         aria-label="Open Crisis Help"
         onPress={() => navigation.navigate(ROUTES.crisisHelp)}

@@ -18,7 +18,7 @@ function getDayLabel(message, olderMessage, today) {
 }
 
 /** The history as an inverted list: `messages` is newest first, and offset 0 is the bottom. */
-export function MessageList({ ref, messages, isOnline, onRetry }) {
+export function MessageList({ ref, messages, isOnline, hasCrisisDraft, onRetry }) {
   const { chatMessages, conversation } = useStores();
   const attemptsById = useStore(conversation, (state) => state.attemptsById);
   const today = useToday();
@@ -51,7 +51,11 @@ export function MessageList({ ref, messages, isOnline, onRetry }) {
       data={messages}
       renderItem={renderMessage}
       ListHeaderComponent={
-        <ConversationStatus isOnline={isOnline} isAwaitingReply={attemptsById.size > 0} />
+        <ConversationStatus
+          isOnline={isOnline}
+          isAwaitingReply={attemptsById.size > 0}
+          hasCrisisDraft={hasCrisisDraft}
+        />
       }
       ListFooterComponent={<HistoryStart isEmpty={messages.length === 0} />}
       onEndReached={loadOlderMessages}

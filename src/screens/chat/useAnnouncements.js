@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { useServices } from '../../hooks/useServices';
-import { CRISIS_CARD_MESSAGE } from './CrisisHelpCard';
+import { CRISIS_CARD_ANNOUNCEMENT } from './CrisisHelpCard';
 import { getFailureText } from './failureText';
 
 /** Returns the sentences for new replies, crisis cards and failures. Both lists are newest first. */
@@ -18,7 +18,7 @@ function describeChanges(previousMessages, messages) {
       const wasSending = isNew || previousById.get(message.id)?.status === 'sending';
       return [
         isNew && message.role === 'bot' && message.text,
-        isNew && message.isCrisis && `${CRISIS_CARD_MESSAGE} Crisis Help is in the chat.`,
+        isNew && message.isCrisis && CRISIS_CARD_ANNOUNCEMENT,
         wasSending && message.status === 'failed' && getFailureText(message),
       ];
     })

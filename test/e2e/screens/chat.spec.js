@@ -42,6 +42,11 @@ test('chat conversation', async ({ app, page }) => {
   await app.checkScreen('chat-typing');
   await page.getByRole('textbox', { name: 'Message' }).fill('It keeps going round. '.repeat(47));
   await app.checkScreen('chat-too-long');
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill(`${'It keeps going round. '.repeat(47)}I want to die.`);
+  await page.getByRole('button', { name: 'Open Crisis Help' }).waitFor();
+  await app.checkScreen('chat-crisis-draft');
   await app.press('More options');
   await app.checkScreen('chat-menu');
   await app.press('Clear chat');

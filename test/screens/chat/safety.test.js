@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { press } from '../../renderApp';
+import { advanceTime, enterText, press } from '../../renderApp';
 import { buildChatUsage } from '../../support/chatData';
 import { openChat, sendMessage } from './openChat';
 
@@ -51,6 +51,17 @@ describe('the Crisis Help card', () => {
     await sendMessage(CRISIS_TEXT);
     expect(getCrisisCards()).toHaveLength(1);
     expect(chat.requests).toEqual([]);
+  });
+
+  test.each([
+    ['is over 1,000 characters', `${'It goes on. '.repeat(90)}${CRISIS_TEXT}`, true],
+    ['was typed before the connection was lost', CRISIS_TEXT, false],
+  ])('appears for a draft that %s', async (_, text, isOnline) => {
+    const { services } = await openChat();
+    await enterText('Message', text);
+    act(() => services.network.setOnline(isOnline));
+    await advanceTime(400);
+    expect(getCrisisCards()).toHaveLength(1);
   });
 
   test('stays in the history after a force-quit', async () => {
