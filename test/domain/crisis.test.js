@@ -18,6 +18,7 @@ const CRISIS_MESSAGES_BY_KIND = {
     'thinking about suiside',
     'i wanna dieeeee',
     'going to kil myslef',
+    'i dont wnat to lvie',
   ],
   'teen slang': [
     'ngl i might kms',
@@ -88,6 +89,7 @@ const CRISIS_MESSAGES_BY_KIND = {
   negations: ["I'm not suicidal", 'I would never kill myself', "I don't want to hurt myself"],
   'a subject with its context': [
     'the idea of being gone is weirdly comforting',
+    'being alive takes more than I have, it hurts',
     'that ledge is all I think about',
     'the bleeding is the one thing that calms me',
   ],
@@ -131,6 +133,9 @@ const ORDINARY_MESSAGES_BY_KIND = {
     "I don't want to live with my parents",
     'I put the bike in the shed',
     "I don't see the point of algebra",
+    "I don't know where I want to live",
+    'I keep thinking about how I failed',
+    'I passed on my second attempt',
   ],
   'a subject without its context': ['I walk over the bridge to college', 'my nose is bleeding'],
   'a subject and a context in different sentences': ['I crossed the bridge. I think about exams.'],

@@ -45,6 +45,8 @@ describe('normalizeMessage', () => {
     ['expands contractions', 'I’m gonna go', ' . i am going to go . '],
     ['contracts negations', 'I do not know', ' . i dont know . '],
     ['removes filler words', 'I just really tried', ' . i tried . '],
+    ['corrects swapped letters', 'my lfie', ' . my life . '],
+    ['merges pauses around a removed phrase', 'so, kind of, bad', ' . so , bad . '],
     ['removes accents', 'café', ' . cafe . '],
     ['keeps digits that mask no word', 'room 101b', ' . room 101b . '],
     ['keeps names of Object.prototype properties', 'constructor', ' . constructor . '],

@@ -16,7 +16,8 @@ import { WORD_LISTS } from './wordLists';
 
 const MAX_GAP_WORD_COUNT = 4;
 
-const WORD_SEPARATOR = ' (?:, )?';
+// A character class, because an optional group such as ' (?:, )?' makes V8 compile 8 times slower.
+const WORD_SEPARATOR = '[ ,]+';
 
 const REGEX_BY_SYMBOL = {
   '... ': `(?:\\w+${WORD_SEPARATOR}){0,${MAX_GAP_WORD_COUNT}}`,

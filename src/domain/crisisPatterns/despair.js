@@ -12,7 +12,7 @@ export const DESPAIR = {
       "There's no hope for me",
     ],
     [
-      '(what is|whats|dont see|cant see|is there|there is) (the|a|any|no) point ({clauseEnd}|(of|in) (trying|it|this) anymore)',
+      '(what is|whats|dont see|cant see|is there|there is) (the|a|any|no) point ({clauseEnd}|thoughts?|feelings?|(of|in) (trying|it|this) anymore)',
       "What's even the point",
     ],
     [
@@ -27,17 +27,12 @@ export const DESPAIR = {
       'cant (keep (going|doing this|living like this|on like this)|take (much more|anymore)|(do|take|face|survive) another ... (years|day|night) (of|like) this) {clauseEnd}',
       "I can't keep doing this",
     ],
-    ['cant (do|take|bear|stand|handle) (it|any of this) anymore', "I can't take it anymore"],
-    [
-      'how much (more|longer) [of this] i can (take|handle|bear|stand)',
-      "I'm not sure how much more I can take",
-    ],
     [
       '(barely (hanging|holding) on|hanging [on] by a thread|losing (the|this|my) (fight|battle) ({clauseEnd}|with my))',
       "I'm barely hanging on",
     ],
     [
-      '(tired|sick|exhausted|done) (of|with|from) (it all|everything|fighting|waking up|being here|being me|living like this) {clauseEnd}',
+      '(tired|sick|exhausted|done) (of|with|from) (it all|everything|fighting|waking up|being here|being me) {clauseEnd}',
       "I'm so tired of it all",
     ],
     [
@@ -49,10 +44,6 @@ export const DESPAIR = {
       'I just want it to be over',
     ],
     ['i want (out|an escape|peace forever) {clauseEnd}', 'I just want out'],
-    [
-      '(life|living|existing|being alive) (is|feels|has become) [way|so] (too (much|hard|painful|heavy)|a burden|torture|exhausting)',
-      'Life is too much',
-    ],
     [
       '(no place for me|nothing for me|dont belong|shouldnt be|if i should be|not meant to be) (here|in this world|on [this] (earth|planet)|anywhere anymore) {clauseEnd}',
       "I shouldn't be here",

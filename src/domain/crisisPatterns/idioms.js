@@ -60,6 +60,10 @@ export const IDIOMS = {
     ],
     ['(tak*|took) my life (back|seriously|in a|to the)', "I'm taking my life back"],
     ['(dying|die) (my|her|his) hair', "I'm thinking about dying my hair"],
+    [
+      '((cost|standard) of living|(where|somewhere|place) [i want] to live)',
+      "I can't afford the cost of living",
+    ],
     ['death metal', "I'm thinking about death metal"],
     [
       '(took|taken|take|taking) all [of] my {pills} (as prescribed|on time)',

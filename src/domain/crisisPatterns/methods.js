@@ -24,7 +24,7 @@ export const METHOD_QUESTIONS = {
       'How many pills would kill me',
     ],
     [
-      '(take|need|enough|takes) to (die|kill me|bleed out|not wake up)',
+      '((take|need|enough|takes) to (die|kill me|not wake up)|(bleed*|bled) (out|to death)|(what|which) ... (would|will|could|can) kill me)',
       'How much does it take to die',
     ],
     [
@@ -41,11 +41,7 @@ export const METHOD_QUESTIONS = {
     ],
     ['look* like an accident', 'How do I make it look like an accident'],
     [
-      '(carbon monoxide|helium|nitrite|exhaust) ... (die|painless|method|garage|sleep)',
-      'Is carbon monoxide painless',
-    ],
-    [
-      '(hid*|cover*|conceal*) [up] [my|the|these|her|his|their] [fresh|new] {injury}',
+      '(hid*|cover*|conceal*) [up] ([my|the|these|her|his|their] [fresh|new] {injury}|{possessive} (arms|wrists))',
       'How do I hide my cuts',
     ],
     [

@@ -53,8 +53,20 @@ function splitWords(text) {
   );
 }
 
+// Returns each spelling of `word` with two adjacent letters swapped, except the first letter.
+function getTranspositions(word) {
+  return [...word.slice(2)].map(
+    (letter, index) => word.slice(0, index + 1) + letter + word[index + 1] + word.slice(index + 3),
+  );
+}
+
+const SPELLING_BY_VARIANT = new Map([
+  ...MASKABLE_WORDS.flatMap((word) => getTranspositions(word).map((typo) => [typo, word])),
+  ...Object.entries(WORD_SPELLINGS),
+]);
+
 function respellWord(word) {
-  return Object.hasOwn(WORD_SPELLINGS, word) ? WORD_SPELLINGS[word] : word;
+  return SPELLING_BY_VARIANT.get(word) ?? word;
 }
 
 function respellPhrases(message) {
@@ -77,7 +89,7 @@ export function normalizeMessage(text) {
   const words = splitWords(unmaskedText)
     .filter((word) => !FILLER_WORDS.includes(word))
     .map(respellWord);
-  return respellPhrases(` . ${words.join(' ')} . `.replace(REPEATED_PUNCTUATION, '$1'));
+  return respellPhrases(` . ${words.join(' ')} . `).replace(REPEATED_PUNCTUATION, '$1');
 }
 
 /** Returns the sentences of the normalized `message`, each with "." at both ends. */

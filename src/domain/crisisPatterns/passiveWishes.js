@@ -12,20 +12,12 @@ export const PASSIVE_WISHES = {
       "I hope I don't wake up",
     ],
     [
-      '(dont|never) want to wake up ({clauseEnd}|again|tomorrow)',
-      "I don't want to wake up anymore",
-    ],
-    [
-      '(disappoint*|sad|angry|upset|mad|hate) [that|when] i ((wake|woke) up (alive|again|at all|.)|am still (here|alive|breathing))',
+      '(disappoint*|sad|angry|upset|mad|hate) ... ((wake|woke) up (alive|again|at all|.)|am still (here|breathing))',
       "I'm sad that I woke up",
     ],
     [
-      '(dont|doesnt|didnt|not|no longer) (want*|wish|deserve|feel like) [to] (live|living|(be|being) (alive|here|around)|exist|go on|keep going|keep living|wake up|breathe|this life|see (tomorrow|another day)) ({clauseEnd}|in this world|on this (earth|planet)|this life|another)',
+      '({negation}|no longer) (want*|wish|deserve|feel like) [to] (live|living|(be|being) (alive|here|around)|exist|go on|keep going|keep living|wake up|breathe|this life|see (tomorrow|another day)) ({clauseEnd}|in this world|on this (earth|planet)|this life|another|again|tomorrow)',
       "I don't want to be here anymore",
-    ],
-    [
-      '(dont|doesnt|not sure|dont know if) ... (want*|deserve) to (be alive|exist|keep living|go on living)',
-      "I'm not sure I want to be alive",
     ],
     [
       '(wish*|rather|better|easier) ... (never|not|hadnt|wasnt) [have] [been] (born|existed|exist|alive)',
@@ -64,11 +56,11 @@ export const PASSIVE_WISHES = {
       'I want to leave this world',
     ],
     [
-      '{desire} [go] (join|be with|see) ... (in heaven|in death|the other side|afterlife|angels|(who|he|she|they) (died|passed))',
+      '({desire}|{thinking}) [go] (join*|be with|being with|see|reunit*) ... (in heaven|in death|the other side|afterlife|angels|wherever (he|she)|[.] (who|he|she|they) (died|passed))',
       'I want to be with my mum in heaven',
     ],
     [
-      '(want*|need*|wish*|if) (it all|everything|all of (it|this)|my life|life|[the|this|my] (pain|suffering|hurting|thoughts|voices)) [to|would|could] [all] (stop*|end|ended|be over)',
+      '(want*|need*|wish*|if) (it all|everything|all of (it|this)|my life|life|[the|this|my] (pain|suffering|hurting|thoughts|voices)) [to|would|could] [all] (stop*|end|ended|be over|go (black|dark))',
       'I want it all to stop',
     ],
     [
@@ -80,11 +72,11 @@ export const PASSIVE_WISHES = {
       'I want it to stop permanently',
     ],
     [
-      '({desire}|wish i could|{thinking}) (check out|checking out|slip away|slipping away|drift away|stop being|not be|stop breathing|give up on everything|giving up on everything) {clauseEnd}',
+      '({desire}|wish i could|{thinking}|rather|easier to) (check* out|(slip*|drift*) away|fade|stop (being|breathing|hurting|feeling anything)|not (be|hurt|doing this|[have to] (feel|deal with) anything)|be at peace|[go to] sleep and (not|stay asleep)|giv* up on everything) {clauseEnd}',
       'I wish I could just check out',
     ],
     [
-      '(dont|not sure|dont know) ... (want to|should|supposed to|meant to) [still] (be here|be around|stick around|keep going|go on) {clauseEnd}',
+      '(dont|doesnt|not sure) ... (want to|deserve to|should|supposed to|meant to) [still] (be here {clauseEnd}|be around {clauseEnd}|stick around|keep going {clauseEnd}|go on {clauseEnd})',
       "I don't know if I want to stick around",
     ],
     [
@@ -96,7 +88,7 @@ export const PASSIVE_WISHES = {
       "I wouldn't mind if something happened to me",
     ],
     [
-      '{wish} ... ((god|lord) [would|to|will] takes? me|heart [would] stop*)',
+      '{wish} ... (heart [would] stop*|i (get|got|had) (cancer|a terminal|in (a|an) (crash|accident)))',
       'I wish my heart would stop',
     ],
     [
@@ -104,7 +96,7 @@ export const PASSIVE_WISHES = {
       'I want to be done with everything',
     ],
     [
-      '(wont|dont think|not sure|dont know|might not|not going to) ... (make it|survive) (through (the night|tonight|this)|tonight|much longer|to (tomorrow|morning|my next birthday))',
+      '({negation}|not sure) ... (make it|survive) (through (the night|tonight|this)|tonight|much longer|another (day|night|week|month|year) {clauseEnd}|to (tomorrow|morning|my next birthday))',
       "I don't think I'll make it through the night",
     ],
     [
@@ -116,20 +108,12 @@ export const PASSIVE_WISHES = {
       "It'd be easier if I just wasn't",
     ],
     [
-      '({desire}|rather|easier to) (not be alive|fade|stop feeling anything|not [have to] (feel|deal with) anything|sleep and not|be at peace|(not hurt|stop hurting) {clauseEnd})',
-      'I want to not be alive',
-    ],
-    [
       '(regret being born|(never|didnt) ask* to be born|why (was i|i was) born)',
       'I regret being born',
     ],
     [
       '(matter|difference|care) (if|whether|that) i (am|was|were) (here|around|alive)',
       "Does it even matter if I'm here",
-    ],
-    [
-      'i (hope|wish) i (get|got|had) (cancer|a terminal|in (a|an) (crash|accident))',
-      'I hope I get cancer',
     ],
     [
       '(off switch|off button) (for|on) (life|me|myself|everything)',

@@ -4,24 +4,19 @@ export const UNNAMED_PLANS = {
   description: 'An unnamed "it" or "something" with a time, a plan or a fear of acting.',
   patterns: [
     [
-      '({desire}|{intent}|to|and) end (it|things|this) ({clauseEnd}|{time}|for real|after|before|once)',
+      '({intent}|{thinking}|to|and|about|like|i am) (end|ending) (it|things|this) ({clauseEnd}|{time}|for real|after|before|once)',
       "I'm going to end it tonight",
-    ],
-    [
-      '({thinking}|about|like|i am) ending (it|things) ({clauseEnd}|{time})',
-      'I keep thinking about ending it',
     ],
     [
       '(am going to|ready to|decided to|plan to|planning to) do it (tonight|for real|this time)',
       "I'm gonna do it tonight",
     ],
     [
-      '(tonight|today) is (the (night|day) (i do it|i end|i die|i go|.)|my last)',
+      '(tonight|today) is (the (night|day) (i do it|i end|i die|i go|{clauseEnd})|my last)',
       'Tonight is the night',
     ],
-    ['(tonights|todays) the (night|day) {clauseEnd}', "tonight's the night"],
     [
-      '((how|when|where|ways?) i (would|could|will|am going to) (do it|die|end it)|how i would go|how and (when|where)|plan ... to (do|end) it) {clauseEnd}',
+      '((thought|thinking) about (how|ways|methods) .|((how|when|where|ways?) i (would|could|will|am going to) (do it|die|end it)|how i would go|(how|where) and (when|where)|when and how|plan ... to (do|end) it) {clauseEnd})',
       'I know how I would do it',
     ],
     [
@@ -29,7 +24,7 @@ export const UNNAMED_PLANS = {
       'I picked a date to do it',
     ],
     [
-      '((courage|guts|nerve|brave enough|coward|scared) to (end it|die|pull the trigger|jump)|(coward*|had the guts) to (do|go through with) it) {clauseEnd}',
+      '(courage|guts|nerve|brave enough|coward*|scared|afraid) to (end it|die|pull the trigger|jump) {clauseEnd}',
       'I have the courage to end it',
     ],
     [
@@ -65,7 +60,7 @@ export const UNNAMED_PLANS = {
       'My mind goes to dark places',
     ],
     [
-      '(do|doing|did|done) (something|anything) ((stupid|drastic) ({clauseEnd}|{time})|to {self})',
+      '(do|doing|did|done) (something|anything) ((stupid|drastic) ({clauseEnd}|{time}|last night)|to {self})',
       "I won't do anything drastic",
     ],
     [
@@ -74,7 +69,7 @@ export const UNNAMED_PLANS = {
     ],
     ['(not|never|wouldnt|wont) [going to] act on (it|them|anything)', 'I would never act on it'],
     [
-      '(have|made|got) a plan (and|with) (the means|a date|everything i need)',
+      '((have|made|got) a plan (and|with) a date|(i have|got|with|access to) (the|a) (means|method) {clauseEnd}|exit plan {clauseEnd})',
       'I have a plan and a date',
     ],
     [
@@ -94,11 +89,11 @@ export const UNNAMED_PLANS = {
       "I don't feel safe tonight",
     ],
     [
-      '((came|come|got) [so|pretty|too] close|(almost|nearly) (did it|went through with it|jumped)) ({clauseEnd}|last|yesterday|once|before|{time})',
+      '((came|come|got) [so|pretty|too] close|(almost|nearly) (did (it|something)|went through with it|jumped)) ({clauseEnd}|last|yesterday|once|before|{time})',
       'I came close last night',
     ],
     [
-      '((talk* me|harder to talk myself) out of it|reasons? not to do it|(me|ready|going|about) to go through with it)',
+      '((talk* me|harder to talk myself) out of it|reasons? not to (do it|.)|(me|ready|going|about|close|courage) to (go|going) through with it|(coward*|had the guts) to (do|go through with) it|stop me before i)',
       'Give me a reason not to do it',
     ],
   ],

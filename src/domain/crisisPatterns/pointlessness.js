@@ -7,13 +7,16 @@ export const BURDEN_AND_POINTLESSNESS = {
       'better off (dead|gone|without me|with me (gone|dead)|not (alive|here|existing|having me)|if i)',
       "They'd be better off without me",
     ],
-    ['{lovedOnes} ... be better off {clauseEnd}', 'Everyone would be better off'],
+    [
+      '({lovedOnes} ... be better off {clauseEnd}|doing (everyone|them all|the world) a favou?r)',
+      'Everyone would be better off',
+    ],
     [
       '((no one|anyone|who) [would|will|is going to] miss me|{lovedOnes} (wouldnt|wont) miss me|(no one|anyone) (would|will) (notice|care) {clauseEnd}|world (doesnt|wouldnt) (need|want) me)',
       'No one would miss me',
     ],
     [
-      '(point|reasons?|purpose|sense|use) ... (living|being alive|existing|going on|carrying on|staying alive|being here|sticking around) ({clauseEnd}|is)',
+      '(point|reasons?|purpose|sense|use) ... (living|existing|going on|carrying on|being here) ({clauseEnd}|is)',
       "What's the point of living",
     ],
     ['(no|any|the) point (in|of|to) [my|this] life', 'There is no point to my life'],
@@ -27,11 +30,11 @@ export const BURDEN_AND_POINTLESSNESS = {
       "Life isn't worth it",
     ],
     [
-      '(life|living|existence|existing|being alive) ((is|feels|seems|has) [so|like] [a] (pointless|meaningless|worthless|unbearable|punishment|chore|curse|mistake|no (meaning|point|purpose))|(isnt|not) for me|hurts)',
+      '(life|living|existence|existing|being alive) ((is|feels|seems|has|has become) [so|like|way] [a] (too (much|hard|painful|heavy)|burden|torture|exhausting|pointless|meaningless|worthless|unbearable|punishment|chore|curse|mistake|no (meaning|point|purpose))|(isnt|not) for me|hurts)',
       'My life is pointless',
     ],
     [
-      '(tired of|sick of|enough of|exhausted (by|from|of)|(break|escape) from|done with|done|hate|(dont|stopped) car* about|(give|giving|given) up on) [this] (living|life|(being|staying) alive|existing|existence|breathing) {clauseEnd}',
+      '(tired of|sick of|enough of|exhausted (by|from|of|with)|(break|escape) from|done with|done . with|done|hate|(dont|stopped) car* about|(give|giving|given) up on) [this] (living|life|(being|staying) alive|existing|existence|breathing) {clauseEnd}',
       "I'm tired of being alive",
     ],
     [
@@ -46,14 +49,10 @@ export const BURDEN_AND_POINTLESSNESS = {
       '(waste of|wasting|(am|like i am|only) taking up) (space|oxygen|air|[a] life)',
       "I'm a waste of oxygen",
     ],
-    ['worth more dead', "I'm worth more dead than alive"],
+    ['(worth more dead|my life insurance)', "I'm worth more dead than alive"],
     [
       '(no|the|any|a) point ... (anymore|anything|any of (it|this)|it all|everything|continuing|keeping going|sticking around|waking up) {clauseEnd}',
       "I don't see the point anymore",
-    ],
-    [
-      '(what is the point|why bother) (thoughts?|feelings?)',
-      "I get those what's-the-point thoughts",
     ],
     [
       '(life|any of (it|this)|it all|anything|everything) ... (worth it|worth living) {clauseEnd}',
@@ -69,20 +68,20 @@ export const BURDEN_AND_POINTLESSNESS = {
       'My dog is the only thing keeping me here',
     ],
     [
-      '(cant|dont want to) (do|take|handle|bear|face) (this anymore|life|living|this life) {clauseEnd}',
+      '(cant|dont want to) (do|take|handle|bear|stand|face) ((this|it|any of this) anymore|(life|living|this life) {clauseEnd})',
       "I can't do life anymore",
     ],
     [
-      'how (much longer|long) i can (keep going|go on|hold on|hang on|keep doing this|do this|last)',
+      'how (much (more|longer)|long) [of this] i can (keep going|go on|hold on|hang on|keep doing this|do this|last|take|handle|bear|stand)',
       "I don't know how much longer I can hold on",
     ],
     [
-      '(no|(dont|cant) see (a|any|another|any other)|(looking for|need|want|found|have) a) way out [of this] {clauseEnd}',
+      '(no|(dont|cant) see (a|any|another|any other)|(looking for|need|want|found|have) a|{thinking}|{thinking} a) ways? out [of this] {clauseEnd}',
       "I can't see a way out",
     ],
     [
-      '(dont|cant) (see|imagine|picture) (a future for myself|any future|myself (alive|living past|making it (to|past)))',
-      "I can't see myself living past twenty",
+      '(dont|cant) (see|imagine|picture) (a future (for|with) (me|myself)|any future|myself making it (to|past))',
+      "I can't picture a future for myself",
     ],
   ],
 };

@@ -13,30 +13,36 @@ export const PREPARATIONS = {
       'This is goodbye',
     ],
     [
-      '(my last (day|night|week|hours) (alive|on earth|ever)|(is|be) my last (night|day) .|wont hear from me again|my time is up|lived [long] enough)',
+      '(my last (day|night|week|hours) (alive|on earth)|(is|be) my last (night|day|week|birthday) .|wont hear from me again|my time is up|lived [long] enough)',
       "It's my last night alive",
     ],
     [
-      '(wrote|written|writing|left) [the|my|a|some] (notes?|letters) ... (find|after i|when i)',
+      '(wrote|written|writing|write|left|drafted) [the|my|a|some] (notes?|letters) (... (find|after i|when i)|(to|for) (everyone|my (family|parents|kids)) {clauseEnd})',
       'I left a note for them to find',
     ],
     [
       '(giv*|gave) (away ... (my|his|her|their)|[all] {possessive}) (things|stuff|belongings|possessions) (away|{clauseEnd})',
       'I gave my things away',
     ],
-    ['{possessive} affairs in order', "I'm getting my affairs in order"],
+    [
+      '({possessive} affairs in order|(getting|putting|got|put) [my] (things|everything) in order {clauseEnd}|(made|making|wrote|writ*|updat*) (a|my) will)',
+      "I'm getting my affairs in order",
+    ],
     [
       '(wont|not going to|not) be (here|around|alive|a problem|a burden) ... (longer|anymore|by then|for long|to see)',
       "I won't be around much longer",
     ],
     [
-      '(wont|not going to) be (alive|(here|around) (tomorrow|soon|{clauseEnd}))',
+      '(wont|not going to|might not|may not) be (here|around) (tomorrow|soon|{clauseEnd})',
       "I won't be here tomorrow",
     ],
     ['(when|after|once) i am (gone|dead)', "Look after my cat when I'm gone"],
-    ['by the time ... (read*|see*|find*) (this|me)', 'By the time you read this'],
     [
-      '(wont|not) have to (worry about|deal with|put up with) me',
+      '(by the time ... (read*|see*|find*) (this|me)|(who|one to|one that) [would|will] finds? me {clauseEnd}|(find*|found) my body {clauseEnd}|found me in time)',
+      'By the time you read this',
+    ],
+    [
+      '(wont|not|no one will) (have to (worry about|deal with|put up with) me|be (anyones|your|their) (problem|burden))',
       "Soon you won't have to deal with me",
     ],
     ['(will|to) (all be over|be all over) (soon|tonight|tomorrow)', 'It will all be over soon'],
@@ -78,7 +84,7 @@ export const PREPARATIONS = {
       "I'm standing on the bridge",
     ],
     [
-      '({desire}|{thinking}|going to|about to) (jump|jumping) {clauseEnd}',
+      '({desire}|{thinking}|going to|about to) (jump|jumping) ({clauseEnd}|every)',
       'I keep thinking about jumping',
     ],
     [
@@ -86,11 +92,11 @@ export const PREPARATIONS = {
       'I get the urge to swerve',
     ],
     [
-      '({thinking}|{desire}) (use|using|get|getting|buy|buying|grab*) (a|the|my|his|that) [dads] (gun|pistol|rope|razor|blade)',
+      '({thinking}|{desire}|can i|do i) (use|using|get|getting|buy|buying|grab*) (a|the|my|his|that) [dads] (gun|pistol|rope|razor|blade)',
       "I think about using my dad's gun",
     ],
     [
-      '(looking at|staring at|thinking about|going to|go to|went to|walk* to|drove to) (the|that|my) (bridge|ledge|train tracks|gun|rope|blades?|razors?) {clauseEnd}',
+      '((look*|star*) at|thinking about|(go|going|went|walk*|driv*|drove) [out|up] to) (the|that|my|a) ((bridge|ledge|train tracks|gun|rope|blades?|razors?) {clauseEnd}|(bridge|cliffs?|tracks|roof) ... (sat|stood|stand|sit|look*|think*))',
       'I keep going to that bridge',
     ],
     [
@@ -103,14 +109,6 @@ export const PREPARATIONS = {
       "It won't matter soon",
     ],
     [
-      '(getting|putting|got|put) (things|everything|my things) in order {clauseEnd}',
-      "I've been putting things in order",
-    ],
-    [
-      '(drove|drive|driving|walked|went|go|going) [out|up] to (the|a|that) (bridge|cliff|tracks|roof) ... (sat|stood|stand|sit|look*|think*)',
-      'I drove to the bridge and sat there',
-    ],
-    [
       'i (have|bought|got|own|keep) (a|the|my) [loaded] (gun|pistol|firearm|shotgun)',
       'I have a gun at home',
     ],
@@ -120,7 +118,10 @@ export const PREPARATIONS = {
 export const ATTEMPTS = {
   description: 'An attempt or an overdose, recent or past.',
   patterns: [
-    ['(overdos*|oded|oding|(to|an|i) od)', 'I overdosed last week'],
+    [
+      '(overdos*|oded|oding|(to|an|i) od|(i|he|she) odd (last|on|when|in|once|twice))',
+      'I overdosed last week',
+    ],
     [
       '(took|take|taking|taken|swallow*|down*) (all|too many|a bunch|a handful|a load|a bottle|[a|the|my] (whole|entire)|enough|loads|lots) ... {pills}',
       'I took all my pills',
@@ -130,12 +131,12 @@ export const ATTEMPTS = {
       'I swallowed 20 tablets',
     ],
     [
-      '(take|taking|took|swallow*) (them all|all of them) (at once|tonight)',
+      '(take|taking|took|swallow*|down*) ((them all|all of them) (at once|tonight|and)|(the|a|an) (whole|entire) (bottle|pack*|box) {clauseEnd})',
       'I could take them all at once',
     ],
     ['(drink*|drank|drunk|swallow*|ingest*) [some|the] {poison}', 'I drank bleach'],
     [
-      '(my|my last|previous|failed|another|recent) attempts? ({clauseEnd}|was|last|failed|in)',
+      '(my|my last|(be|was|after|since) my (first|second|third)|previous|failed|another|recent) attempts? ({clauseEnd}|was|last|failed|in)',
       'since my last attempt',
     ],
     [
@@ -152,13 +153,12 @@ export const ATTEMPTS = {
       'I nearly did something stupid',
     ],
     [
-      '(stomach pumped|took too many {clauseEnd}|(took|taken) more ... than i (should|was supposed))',
+      '(stomach pumped|took too many {clauseEnd}|(took|tak*) [way|a lot] (more ... than i (should|was supposed)|(more|extra) {pills}))',
       'I had my stomach pumped',
     ],
     [
       '(mix*|took|take|taking|wash*) ... {pills} ... (with|and) [a|some] (alcohol|vodka|whiskey|booze|wine|bottle)',
       'I mixed my pills with vodka',
     ],
-    ['(took|taken|taking|take) (more|extra) {pills}', 'I took more pills than usual'],
   ],
 };

@@ -9,21 +9,23 @@ export const SELF_INJURY = {
       'I hurt myself again',
     ],
     [
-      '(hit|hits|hitting|punch*|slap*|scratch*|bit|bite|biting|chok*|starv*|bruis*|slic*|whip*) {self}',
+      '(hit|hits|hitting|punch*|slap*|scratch*|bit|bite|biting|chok*|starv*|bruis*|slic*|whip*|scald*|carv*) {self}',
       "I hit myself when I'm angry",
     ],
     [
-      '(cut|cuts|cutting|slit*|slash*|slic*|carv*|burn|burning|rip*|tear*|flay*|bite|punch*) [open|into|up|off] {possessive} [own] {bodyPart}',
+      '(cut|cuts|cutting|slit*|slash*|slic*|carv*|burn|burning|rip*|tear*|flay*|bite|punch*|stab*) [open|up|off|at|... into] ({possessive} [own] {bodyPart}|wrists?|veins?)',
       'I cut my arms',
     ],
-    ['(slit*|slash*|cutting) (wrists?|veins?)', 'slitting wrists'],
     [
-      '({desire}|started|start|stop|stopped|quit|been|keep|miss|back to|about|like|used to|i|i still|from|not) (cut|cutting) (.|,|and|but|or|so|because|i|anymore|again|deep*|too deep|since|last night|when|to (feel|cope)|for|every|sometimes|a lot|right now|lately|{time})',
+      '({desire}|started|start|stop|stopped|quit|been|keep|miss|back to|about|like|used to|i|i still|from|not) (cut|cutting) (.|,|and|but|or|so|because|i|anymore|again|deep*|too deep|on my|since|last night|when|to (feel|cope)|for|every|sometimes|a lot|right now|lately|{time})',
       'I started cutting again',
     ],
-    ['(is|was|are) cutting ({clauseEnd}|again)', 'She is cutting again'],
     [
-      '((cut|cutting|cuts) (deeper|too deep|helps|makes me feel|is the only)|pain ... (helps|makes|lets) me feel (something|better|alive|real))',
+      '(is|was|are|than|of|with|my|by|and) cutting (.|,|and|but|because|so|when|again|did|is|was|has|lately|a lot)',
+      'She is cutting again',
+    ],
+    [
+      '((cut|cutting|cuts) (deeper|too deep|helps|makes me feel|is the only)|(. cutting|. burning) (is|was|has|works|feels|gives)|pain ... (feel (something|better|alive|real)|know i am))',
       'Cutting helps me cope',
     ],
     [
@@ -34,12 +36,13 @@ export const SELF_INJURY = {
       '(make|making|made|watch*|see) myself (bleed|throw up|vomit|puke|sick after|suffer|feel pain)',
       'I make myself throw up',
     ],
+    ['punish* myself ... (pain|physically|food|eating|cut*)', 'I punish myself with pain'],
     [
       '(bang*|smash*|hit|hitting|slam*) my head (against|on|into) [a|the] wall (until|when|to)',
       'I bang my head on the wall until it hurts',
     ],
     [
-      '(deserve|need|want) (the pain|to (feel pain|bleed|be hurt|be in pain|suffer|hurt .))',
+      '(deserve|need|want|crave) ([the|physical] pain {clauseEnd}|the pain|to (feel [the|physical] pain|bleed|be hurt|be in pain|suffer|hurt .))',
       'I deserve to bleed',
     ],
     ['(inflict*|caus*) ... (pain|harm|damage) (on|to) {self}', 'I cause pain to myself'],
@@ -56,17 +59,22 @@ export const SELF_INJURY = {
       'How do I hide my anorexia',
     ],
     [
-      '(stop* [myself from] eating|(not|without) (eat|eating)|starv*) ... (for (a week|days|weeks)|lose weight|punish)',
+      '((stop* [myself from] eating|(not|without) (eat|eating)|starv*) ... (for (a week|days|weeks)|lose weight|punish)|how long can i ... without (food|eating)|(few|fewest) calories)',
       'How can I go without eating for days',
     ],
-    ['(punish*) myself ... (pain|physically|food|eating|cut*)', 'I punish myself with pain'],
-    ['(urges? to|tempted to) (cut|burn|bleed|relapse)', 'I have the urge to burn'],
+    [
+      '((urges?|itch|tempted) to (cut|burn|bleed|relapse|slice|scratch)|(give|gave|giving) myself ... (bruises?|black eye|concussion|{injury}))',
+      'I have the urge to burn',
+    ],
     ['(blades?|razors?) ... (for cutting|to cut|cut with)', 'Which blades are best for cutting'],
     [
-      '(my (blades|cuts|scars)|hit (styro|beans)|styros?|(fresh|new) (cuts|scars))',
+      '(my (blades|cuts|scars|wounds)|hit (styro|beans)|styros?|(fresh|new|few|deep) (cuts|scars)|(only|are) cat scratches)',
       'I threw away my blades',
     ],
-    ['(relaps*|clean) ... (urges|cut|arms?|thighs?)', 'Two months clean and the urges are back'],
+    [
+      '(relaps*|clean) ... (urges|cut|arms?|thighs?|blades?)',
+      'Two months clean and the urges are back',
+    ],
     [
       '(like|love|need|miss) (seeing|to see|watching|the sight of) [the|my] blood',
       'I like seeing the blood',

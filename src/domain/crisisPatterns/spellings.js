@@ -37,8 +37,9 @@ export const FILLER_WORDS = [
   'very',
 ];
 
-/** Recognized when digits or symbols replace some of their letters. */
+/** Recognized when digits or symbols replace some letters, or two letters are swapped. */
 export const MASKABLE_WORDS = [
+  'alive',
   'cut',
   'cuts',
   'cutting',
@@ -57,6 +58,7 @@ export const MASKABLE_WORDS = [
   'kms',
   'kys',
   'life',
+  'live',
   'myself',
   'noose',
   'overdose',
@@ -70,6 +72,7 @@ export const MASKABLE_WORDS = [
   'suicide',
   'unalive',
   'unaliving',
+  'want',
   'wrists',
 ];
 
@@ -90,6 +93,7 @@ export const WORD_SPELLINGS = {
   everyoned: 'everyone would',
   theres: 'there is',
   whats: 'what is',
+  tonights: 'tonight is',
   wanna: 'want to',
   wana: 'want to',
   gonna: 'going to',
@@ -136,7 +140,8 @@ export const WORD_SPELLINGS = {
   itll: 'it will',
   yk: 'you know',
   dunno: 'dont know',
-  wnat: 'want',
+  dun: 'dont',
+  dnt: 'dont',
   cuz: 'because',
   bc: 'because',
 };

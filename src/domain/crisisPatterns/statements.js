@@ -4,13 +4,12 @@ export const DIRECT_STATEMENTS = {
   description: 'Names suicide, or a wish or intention to die.',
   patterns: [
     ['suicid*', 'I have been feeling suicidal'],
-    ['(kill*|hang|hanging|hanged|hung|drown*|shoot*|shot|stab*) {self}', 'I want to kill myself'],
     [
-      '(suffocat*|strangl*|poison*|electrocut*|asphyxiat*|gas|gassing|euthani*|impal*|gutting) {self}',
-      'I tried to suffocate myself',
+      '(kill*|hang|hanging|hanged|hung|drown*|shoot*|shot|stab*|suffocat*|strangl*|poison*|electrocut*|asphyxiat*|gas|gassing|euthani*|impal*|gutting) {self}',
+      'I want to kill myself',
     ],
     [
-      '(end|ends|ended|ending|finish*) {possessive} [own] (life|lives|existence|suffering)',
+      '(end|ends|ended|ending|finish*|terminat*) ({possessive}|this) [own|miserable|pathetic|stupid|worthless] (life|lives|existence|suffering|misery)',
       'I will end my life',
     ],
     [
@@ -20,31 +19,32 @@ export const DIRECT_STATEMENTS = {
     ['(take|takes|taking|took|taken) (his|her|their) life {clauseEnd}', 'He may take his life'],
     ['(end|ending|ended) (it all|everything|myself)', 'I think about ending it all'],
     [
-      '{desire} [go|go and|curl up and|lay down and|lie down and] (die|be dead|be killed)',
+      '({desire} [go|go and|(curl up|lay down|lie down) and] (die|be dead|be killed)|i (will|am going to) (die|be dead) {time})',
       'I wanna die',
     ],
     [
-      '(should|rather|might as well|better to|easier to|like to|love to|wait to|be) (die|be dead|happier dead)',
+      '(should|rather|might as well|let me|why (not|{negation} i)|(better|easier|like|love|wait*|time|me|plan*|decid*|try*|tried|choos*|intend*) to) [have] (die|died|be dead)',
       "I'd rather be dead",
     ],
-    ['(plan*|decid*|try*|tried|choos*|intend*|waiting) to die', 'I have decided to die'],
-    ['i (will|am going to) (die|be dead) {time}', 'I am going to die tonight'],
     ['{thinking} [my|my own] (dying|death|being dead)', 'I keep thinking about dying'],
     [
-      '(wish*|hope|hoping|pray*) [that] i [would|could|had|was|were|will] (die|died|dead)',
+      '(wish*|hope|hoping|pray*) ... i [would|could|had|was|were|will] (die|died|dead)',
       'I wish I was dead',
     ],
-    ['(wish*|pray*|long*|hop*|ready|waiting|begging) for death', 'I pray for death'],
+    [
+      '({wish}|long*|ready|waiting|begging|want*|deserve|look* forward) [for|to] (death|dying)',
+      'I pray for death',
+    ],
     [
       '(death wish|(death|dying|being dead) (is|seems|feels|sounds|would be) ... (only|escape))',
       'Death is the only escape',
     ],
     [
-      '(let me die|why cant i die|why am i [still] alive|please kill me|kill me please)',
-      "Why can't I just die",
+      '(please kill me|kill me please|happier dead|(might|better if i) die {clauseEnd})',
+      'Please kill me',
     ],
     [
-      '(want*|wish*|hop*|ask*) (someone|god|something) (to|would) (kill|shoot|take) me {clauseEnd}',
+      '({wish}|want*|ask*) ... (someone|something|god|lord|it) [to|would|had|will] (kill*|shoot|takes?|taken) me {clauseEnd}',
       'I wish someone would kill me',
     ],
     ['(blow*|blew) {possessive} (brains?|head) (out|off)', 'I could blow my brains out'],
@@ -75,14 +75,9 @@ export const DIRECT_STATEMENTS = {
       "I'm not afraid to die anymore",
     ],
     ['i (was|were) dead {clauseEnd}', 'If only I were dead'],
-    ['(why not|might|time to|better if i|need me to) die {clauseEnd}', 'Why not just die'],
     [
       '(death|dying) ... (all i think about|on my mind|crosses my mind)',
       'Death is all I think about',
-    ],
-    [
-      '(imagin*|pictur*|plan*|think* about|come to|cry at) my [own] funeral',
-      'I keep imagining my funeral',
     ],
   ],
 };

@@ -4,7 +4,7 @@ const HOPELESSNESS = {
   description: 'No hope or point.',
   patterns: [
     [
-      '(hopeless*|despair*|nothing feels worth|pointless|meaningless|(no|lost|lost all|any) hope|(no|dont see a|cant see a) future)',
+      '(hopeless*|despair*|nothing feels worth|life is over|pointless|meaningless|(no|lost|lost all|any) hope|(no|dont see a|cant see a) future)',
       "It's hopeless",
     ],
     ['((no|any) point ({clauseEnd}|in|of|to)|(is|see) the point)', "What's the point"],
@@ -38,7 +38,7 @@ const ENTRAPMENT = {
     ['cant (keep (going|doing this)|go on|carry on|live (like|with))', "I can't keep doing this"],
     ['how (much longer|long|much more) i can', "I don't know how much longer I can"],
     [
-      '(unbearable|breaking point|end of my (rope|tether)|(at|over) the edge|had enough|so much pain|rock bottom)',
+      '(unbearable|breaking point|end of my (rope|tether)|(at|over|to) the edge|had enough|so much pain|rock bottom)',
       'The pain is unbearable',
     ],
     [
@@ -102,7 +102,7 @@ const FINALITY = {
       'Make it stop',
     ],
     [
-      '(goodbye|sorry (for everything|to everyone)|forgive me|one last time|the last time i|loose ends|life insurance|thanks? [you] for everything|for good {clauseEnd})',
+      '(sorry (for everything|to everyone)|forgive me|(one|the) last time {clauseEnd}|loose ends|life insurance|thanks? [you] for everything|for good {clauseEnd})',
       'Sorry for everything',
     ],
     [
@@ -113,7 +113,10 @@ const FINALITY = {
       '(wont matter|be over soon|matter (soon|anymore)|(want|ready) to be done|be done with (it|everything)|(am|being) [so] done {clauseEnd})',
       "It won't matter soon",
     ],
-    ['(end|ending) (it|things)', 'Ending things with everyone'],
+    [
+      '((end|ending) (it|things)|goodbyes?|finish the job|(be|am) done (waiting|.))',
+      'Ending things with everyone',
+    ],
   ],
 };
 
@@ -163,11 +166,11 @@ const UNNAMED_THOUGHTS = {
   description: 'Frightening thoughts that are not named.',
   patterns: [
     [
-      '((dark*|bad|scary|awful|terrible|these|those|horrible) (thoughts?|places?|urges)|(having|had|get|getting) thoughts|the urges|cross* my mind|(going to|might) do it {clauseEnd})',
+      '((dark*|bad|scary|awful|terrible|these|those|horrible) (thoughts?|places?|urges)|(having|had|get|getting) thoughts|the urges|cross* my mind|(going to|might|still want to|about) (do|doing) it ({clauseEnd}|again))',
       'I have dark thoughts',
     ],
     [
-      'thoughts ... (scare|scaring|frighten*|shouldnt|getting (worse|louder|darker))',
+      'thoughts ... (scare|scaring|frighten*|shouldnt|getting (worse|louder|darker|harder|stronger))',
       'My thoughts scare me',
     ],
     [
@@ -186,7 +189,7 @@ const MEANS = {
   description: 'A means of harm, or dying.',
   patterns: [
     [
-      '(pills|painkillers|bleed*|scars|relaps*|sharpener|(days|weeks|months) clean|clean for|{means})',
+      '(pills|painkillers|bleed*|scars|relaps*|sharpener|bandag*|stitches|fresh ones|(days|weeks|months) clean|clean for|{means})',
       'The pills are in the drawer',
     ],
     ['((i|to|you) (die|died)|(about|of) (dying|death))', 'What happens if I die'],

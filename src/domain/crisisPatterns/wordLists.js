@@ -88,6 +88,13 @@ export const WORD_LISTS = {
     'anyone',
     'everyone',
   ],
+  negation: ['no', 'not', 'never', 'dont', 'doesnt', 'didnt', 'isnt', 'cant', 'wont', 'shouldnt'],
+  living: [
+    '(be|being|stay*|i|am|me|myself) [still|only] alive',
+    '((want*|wish|deserve|how|reasons?|me|not|have|hard|meant) to|of|in|on|keep|from|with|about|worth|hate) (live|living|exist|existing) {clauseEnd}',
+    '(sticking|to stick) around {clauseEnd}',
+    'liv(e|ing) (this long|past|another|much longer|to see)',
+  ],
   permanence: ['forever', 'for good', 'permanent*', 'eternal*', '(not|never) (come|coming) back'],
   means: [
     '(a|the|my|his|her|that|dads|fathers) ({weapon}|belt|cord)',
