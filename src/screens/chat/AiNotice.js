@@ -16,7 +16,7 @@ export function AiNotice() {
         align="center"
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       >
-        You’re chatting with an AI, not a person or a therapist.
+        This is an AI, not a person or a therapist.
       </Text>
     </View>
   );

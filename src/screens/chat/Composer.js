@@ -1,6 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Chip } from '../../components/Chip';
 import { HorizontalList } from '../../components/HorizontalList';
@@ -48,6 +49,9 @@ export function Composer({ isOnline, onSubmit, onCrisisChange }) {
   const { colors } = useTheme();
   const [draft, setDraft] = useState('');
   const canSubmit = isOnline && isSendableText(draft);
+  // Above the keyboard of a small phone, the chips would leave no height for the messages.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasQuickReplies = isOnline && draft === '' && !isKeyboardVisible;
 
   useEffect(() => {
     if (canSubmit || draft === '') return onCrisisChange(false);
@@ -61,7 +65,7 @@ export function Composer({ isOnline, onSubmit, onCrisisChange }) {
 
   return (
     <View style={styles.composer}>
-      {isOnline && draft === '' && (
+      {hasQuickReplies && (
         <HorizontalList>
           {QUICK_REPLIES.map(({ text }) => (
             <Chip key={text} label={text} onPress={() => onSubmit(text)} />
