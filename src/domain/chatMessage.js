@@ -42,11 +42,6 @@ export function isSendableText(text) {
   return length > 0 && length <= MAX_MESSAGE_LENGTH;
 }
 
-/** Returns the messages of `messagesById`, newest first. */
-export function sortMessages(messagesById) {
-  return [...messagesById.values()].sort((first, second) => (first.id < second.id ? 1 : -1));
-}
-
 /**
  * Returns the `messages` field of the request for `message`: the delivered messages before it,
  * then `message`, oldest first. `history` is newest first. A refused message is omitted, because a

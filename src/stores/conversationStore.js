@@ -1,14 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { CONTENT_ITEMS } from '../data/content';
-import {
-  buildRequestMessages,
-  createChatMessage,
-  isSendableText,
-  sortMessages,
-} from '../domain/chatMessage';
+import { buildRequestMessages, createChatMessage, isSendableText } from '../domain/chatMessage';
 import { BREAK_REMINDER, createReplyFields } from '../domain/chatReplies';
 import { detectCrisis } from '../domain/crisis';
+import { sortNewestFirst } from '../domain/records';
 
 const REPLY_TIMEOUT_MS = 20_000;
 
@@ -31,7 +27,7 @@ export function createConversationStore({ chat, chatMessages, chatUsage, setting
   const store = createStore(() => ({ attemptsById: new Map(), isClearing: false }));
 
   function getHistory() {
-    return sortMessages(chatMessages.getState().recordsById);
+    return sortNewestFirst(chatMessages.getState().recordsById);
   }
 
   function addMessage(fields) {

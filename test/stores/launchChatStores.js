@@ -3,7 +3,7 @@ import { createFakeChat } from '../fakes/chat';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeCrypto } from '../fakes/crypto';
 import { createFakeStorage } from '../fakes/storage';
-import { sortMessages } from '../../src/domain/chatMessage';
+import { sortNewestFirst } from '../../src/domain/records';
 import { createSeedPairs, NOW_MS } from '../support/seedData';
 
 export function advanceTime(durationMs = 0) {
@@ -18,7 +18,7 @@ export async function relaunchChatStores(services) {
   return {
     ...stores,
     services,
-    getMessages: () => sortMessages(stores.chatMessages.getState().recordsById).reverse(),
+    getMessages: () => sortNewestFirst(stores.chatMessages.getState().recordsById).reverse(),
 
     /** Submits `text`, lets its request settle, and resolves to the message's current record. */
     async sendMessage(text) {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { LoadErrorState, LoadingState } from '../../components/LoadStates';
 import { ScrollBody } from '../../components/ScrollBody';
-import { sortMessages } from '../../domain/chatMessage';
+import { sortNewestFirst } from '../../domain/records';
 import { useStores } from '../../hooks/useStores';
 import { AiNotice } from './AiNotice';
 import { Composer } from './Composer';
@@ -19,7 +19,7 @@ export function Conversation() {
   const status = useStore(chatMessages, (state) => state.status);
   const recordsById = useStore(chatMessages, (state) => state.recordsById);
   const isClearing = useStore(conversation, (state) => state.isClearing);
-  const messages = useMemo(() => sortMessages(recordsById), [recordsById]);
+  const messages = useMemo(() => sortNewestFirst(recordsById), [recordsById]);
   const isOnline = useIsOnline();
   const listRef = useRef(null);
   const [consentMessageId, setConsentMessageId] = useState(null);

@@ -11,15 +11,12 @@ import { useBodyStyle } from '../../components/ScrollBody';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { INTERVIEW_QUESTIONS } from '../../data/content';
+import { sortNewestFirst } from '../../domain/records';
 import { useToday } from '../../hooks/useNow';
 import { useStores } from '../../hooks/useStores';
 import { ROUTES } from '../../navigation/routes';
 import { SPACING } from '../../theme/layout';
 import { ResultRow } from './ResultRow';
-
-function compareNewestFirst(first, second) {
-  return first.id < second.id ? 1 : -1;
-}
 
 function StartCard({ onStart }) {
   return (
@@ -48,7 +45,7 @@ export function InterviewScreen({ navigation }) {
   const { status, recordsById, corruptCount, newerFormatCount } = useStore(interviewResults);
   const bodyStyle = useBodyStyle();
   const today = useToday();
-  const results = [...recordsById.values()].sort(compareNewestFirst);
+  const results = sortNewestFirst(recordsById);
   const isEmpty = results.length + corruptCount + newerFormatCount === 0;
 
   useEffect(() => {
