@@ -1,5 +1,6 @@
 import { CONTENT_ITEMS, XPEDITIONS } from '../../src/data/content';
 import { createContentIndex, searchContent } from '../../src/domain/contentSearch';
+import { detectCrisis } from '../../src/domain/crisis';
 
 const CONTENT_INDEX = createContentIndex();
 
@@ -28,4 +29,9 @@ test('ranks title matches before other matches', () => {
 
 test('omits the matches of other topics', () => {
   expect(searchIds('worry window', 'anger')).not.toContain('skill-worry-window');
+});
+
+test('no title counts as a crisis query, which would hide its item from the search', () => {
+  const titles = [...XPEDITIONS, ...CONTENT_ITEMS].map(({ title }) => title);
+  expect(titles.filter(detectCrisis)).toEqual([]);
 });

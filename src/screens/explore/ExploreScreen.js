@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { useBodyStyle } from '../../components/ScrollBody';
 import { SearchField } from '../../components/SearchField';
 import { createContentIndex, searchContent } from '../../domain/contentSearch';
+import { detectCrisis } from '../../domain/crisis';
 import { useXpeditionProgress } from '../../hooks/useXpeditionProgress';
 import { SPACING } from '../../theme/layout';
 import { FeatureGrid } from './FeatureGrid';
@@ -20,7 +21,9 @@ export function ExploreScreen() {
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   const contentIndex = useMemo(() => (isSearching ? createContentIndex() : []), [isSearching]);
-  const results = searchContent(contentIndex, query, topic);
+  const isCrisis = isSearching && detectCrisis(query);
+  // No item is about suicide or self-harm, so a match for such a query is accidental.
+  const results = isCrisis ? [] : searchContent(contentIndex, query, topic);
 
   // Everything but the results is in the header, so that the search field never loses its focus.
   const header = (
@@ -29,7 +32,7 @@ export function ExploreScreen() {
       <TopicChips value={topic} onChange={setTopic} />
       {isSearching && (
         <SearchSummary
-          query={query}
+          isCrisis={isCrisis}
           topic={topic}
           resultCount={results.length}
           onClearTopic={() => setTopic(null)}

@@ -5,15 +5,14 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RowCard } from '../../components/RowCard';
 import { Text } from '../../components/Text';
-import { detectCrisis } from '../../domain/crisis';
 import { formatCount } from '../../domain/formatting';
 import { TOPIC_LABELS } from '../../domain/topics';
 import { ROUTES } from '../../navigation/routes';
 
 /** The part above the results. A query about suicide or self-harm never gets the no-match state. */
-export function SearchSummary({ query, topic, resultCount, onClearTopic }) {
+export function SearchSummary({ isCrisis, topic, resultCount, onClearTopic }) {
   const navigation = useNavigation();
-  if (detectCrisis(query)) {
+  if (isCrisis) {
     return (
       <RowCard
         icon={LifeBuoy}

@@ -48,3 +48,9 @@ test.each(['suicide', 'self harm'])('a search for "%s" offers Crisis Help', asyn
   await enterText(SEARCH_LABEL, query);
   expect(screen.getByRole('button', { name: /^Crisis Help/ })).toBeOnTheScreen();
 });
+
+test('a search about self-harm lists no accidental match', async () => {
+  await openExplore();
+  await enterText(SEARCH_LABEL, 'self harm');
+  expect(screen.queryByRole('button', { name: /, Skill/ })).toBeNull();
+});
