@@ -8,6 +8,9 @@ import {
   getRandomValues,
 } from 'expo-crypto';
 
+const NONCE_SIZE = 12;
+const TAG_SIZE = 16;
+
 /** AES-256-GCM. Sealed bytes are a 12-byte nonce, the ciphertext and a 16-byte tag. */
 export function createCryptoService() {
   return {
@@ -24,9 +27,12 @@ export function createCryptoService() {
 
     async decrypt(keyBytes, sealedBytes, additionalDataBytes) {
       const key = await AESEncryptionKey.import(keyBytes);
-      return aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), key, {
+      const outputBytes = await aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), key, {
         additionalData: additionalDataBytes,
       });
+      // expo-crypto returns its whole output buffer, which Android 9 and earlier size for the
+      // plaintext plus the tag. The trailing zero bytes would make a backup's JSON invalid.
+      return outputBytes.subarray(0, sealedBytes.length - NONCE_SIZE - TAG_SIZE);
     },
 
     async sha256(bytes) {

@@ -7,11 +7,13 @@ jest.mock('expo-crypto', () => ({
   AESSealedData: { fromCombined: (bytes) => ({ combinedBytes: bytes }) },
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   aesEncryptAsync: jest.fn(async () => ({ combined: async () => Uint8Array.of(9, 9) })),
-  aesDecryptAsync: jest.fn(),
+  aesDecryptAsync: jest.fn(async () => Uint8Array.of(1, 2)),
   digest: jest.fn(async () => Uint8Array.of(5, 6).buffer),
   getRandomValues: (array) => array.fill(7),
 }));
 
+const NONCE_SIZE = 12;
+const TAG_SIZE = 16;
 const KEY = new Uint8Array(32);
 const DATA = Uint8Array.of(1, 2);
 const ADDITIONAL_DATA = Uint8Array.of(3);
@@ -42,6 +44,15 @@ test('decrypts combined bytes with the imported key and the additional data', as
     { importedBytes: KEY },
     { additionalData: ADDITIONAL_DATA },
   );
+});
+
+test.each([
+  ['an exact output buffer', 0],
+  ['the oversized output buffer of Android 9', TAG_SIZE],
+])('returns only the plaintext from %s', async (description, paddingSize) => {
+  const sealedBytes = new Uint8Array(NONCE_SIZE + DATA.length + TAG_SIZE);
+  aesDecryptAsync.mockResolvedValueOnce(Uint8Array.of(...DATA, ...new Uint8Array(paddingSize)));
+  expect(await crypto.decrypt(KEY, sealedBytes, ADDITIONAL_DATA)).toEqual(DATA);
 });
 
 test('rejects when decryption fails', async () => {
