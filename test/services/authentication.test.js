@@ -1,4 +1,5 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { AppState, Platform } from 'react-native';
 
 import { createAuthenticationService } from '../../src/services/authentication';
 
@@ -47,3 +48,13 @@ test.each(['not_enrolled', 'passcode_not_set'])(
     expect(await authentication.authenticate('Unlock Tarn')).toBe('unavailable');
   },
 );
+
+test('a success after the app was backgrounded counts only on Android', async () => {
+  authenticateAsync.mockImplementation(async () => {
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
+    return { success: true };
+  });
+  expect(await authentication.authenticate('Unlock Tarn')).toBe(
+    Platform.select({ android: 'success', ios: 'cancelled' }),
+  );
+});
