@@ -37,6 +37,7 @@ module.exports = {
     './plugins/withAndroidBackupExclusion',
     './plugins/withAsyncStorageSize',
     './plugins/withIosBackupExclusion',
+    './plugins/withShareSheetDismissal',
     // Must precede expo-notifications: mods run in reverse order of this list.
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#166CB5' }],

@@ -10,10 +10,11 @@ function introspectConfig() {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
-  return JSON.parse(output)._internal.modResults;
+  return JSON.parse(output);
 }
 
-const { android, ios } = introspectConfig();
+const config = introspectConfig();
+const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
 const [application] = manifest.application;
 
@@ -57,6 +58,11 @@ describe('Android', () => {
       expect(getAndroidPermissions({ isBlocked: true })).toContain(permission);
     },
   );
+
+  // expo-notifications links Firebase Messaging, which registers with Google at launch given this file.
+  test('regression case 24: has no Google services file', () => {
+    expect(config.android.googleServicesFile).toBeUndefined();
+  });
 
   test('disables the updates service', () => {
     expect(application['meta-data']).toContainEqual({

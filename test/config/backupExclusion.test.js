@@ -1,32 +1,22 @@
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import withAndroidBackupExclusion from '../../plugins/withAndroidBackupExclusion';
 import withIosBackupExclusion from '../../plugins/withIosBackupExclusion';
+import { applyAppDelegatePlugin, TEMPLATE_APP_DELEGATE } from './templateAppDelegate';
 
 describe('iOS', () => {
-  const templateAppDelegate = execFileSync(
-    'tar',
-    ['-xzOf', 'template.tgz', 'package/ios/HelloWorld/AppDelegate.swift'],
-    { cwd: path.dirname(require.resolve('expo/package.json')), encoding: 'utf8' },
-  );
-
-  async function applyPlugin(contents) {
-    const { mods } = withIosBackupExclusion({});
-    const { modResults } = await mods.ios.appDelegate({ modRequest: {}, modResults: { contents } });
-    return modResults.contents;
-  }
+  const applyPlugin = (contents) => applyAppDelegatePlugin(withIosBackupExclusion, contents);
 
   test("excludes the sketches directory in the launch method of Expo's template", async () => {
-    const appDelegate = await applyPlugin(templateAppDelegate);
+    const appDelegate = await applyPlugin(TEMPLATE_APP_DELEGATE);
     const [, launchMethod] = appDelegate.split('didFinishLaunchingWithOptions');
     expect(launchMethod).toMatch(/"sketches".*isExcludedFromBackup = true.*setResourceValues/s);
   });
 
   test('changes nothing on a second prebuild', async () => {
-    const appDelegate = await applyPlugin(templateAppDelegate);
+    const appDelegate = await applyPlugin(TEMPLATE_APP_DELEGATE);
     expect(await applyPlugin(appDelegate)).toBe(appDelegate);
   });
 

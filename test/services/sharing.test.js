@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
 
 import { createSharingService } from '../../src/services/sharing';
 import { files, resetFileSystem } from './fileSystemMock';
@@ -23,6 +24,13 @@ test('shares the file as plain text', async () => {
 test('keeps the file after the share sheet closes', async () => {
   await sharing.shareTextFile('journal.txt', 'Dear diary');
   expect(files.get(FILE_URI).content).toBe('Dear diary');
+});
+
+test('resolves when the app is backgrounded with the share sheet open', async () => {
+  shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  const share = sharing.shareTextFile('journal.txt', 'Dear diary');
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
+  await expect(share).resolves.toBeUndefined();
 });
 
 test('removes temporary files', async () => {
