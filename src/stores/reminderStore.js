@@ -12,15 +12,20 @@ const NOTIFICATION_CONTENT = { title: 'Tarn', body: 'A moment for yourself, if y
 export function createReminderStore({ reminders, settings }) {
   const store = createStore(() => ({ problem: null }));
 
+  async function updateSchedule(reminderTime) {
+    if (reminderTime === null) await reminders.cancel();
+    else await reminders.schedule({ ...parseReminderTime(reminderTime), ...NOTIFICATION_CONTENT });
+  }
+
+  // On Android a request backgrounds the app, and so locks it, even when already granted.
+  async function ensurePermission() {
+    return (await reminders.hasPermission()) || reminders.requestPermission();
+  }
+
+  /** Resolves to the next value of `problem`. */
   async function applyTime(reminderTime) {
-    if (reminderTime === null) {
-      await reminders.cancel();
-    } else {
-      // On Android a request backgrounds the app, and so locks it, even when already granted.
-      const isGranted = (await reminders.hasPermission()) || (await reminders.requestPermission());
-      if (!isGranted) return 'permissionDenied';
-      await reminders.schedule({ ...parseReminderTime(reminderTime), ...NOTIFICATION_CONTENT });
-    }
+    if (reminderTime !== null && !(await ensurePermission())) return 'permissionDenied';
+    await updateSchedule(reminderTime);
     await settings.change({ reminderTime });
     return null;
   }
@@ -39,10 +44,11 @@ export function createReminderStore({ reminders, settings }) {
     else if (settings.getValue().reminderTime) store.setState({ problem: 'permissionDenied' });
   }
 
-  // Corrupt settings reset `reminderTime`, which would leave a schedule that shows as off.
-  settings.subscribe(({ problem }, previousState) => {
-    if (problem === 'corrupt' && previousState.problem !== 'corrupt') {
-      reminders.cancel().catch(() => store.setState({ problem: 'failed' }));
+  // The schedule and the setting diverge after a failed write, a force-quit between the two
+  // changes or corrupt settings. Scheduling again also applies a new time zone on Android.
+  settings.subscribe(({ status, value }, previousState) => {
+    if (status === 'ready' && previousState.status !== 'ready') {
+      updateSchedule(value.reminderTime).catch(() => store.setState({ problem: 'failed' }));
     }
   });
 

@@ -148,6 +148,26 @@ describe('unreadable settings', () => {
 });
 
 describe('reminder', () => {
+  test('is cancelled at launch when its time was never stored', async () => {
+    const services = createServices({ reminderTime: null });
+    services.reminders.scheduledReminder = { hour: 8, minute: 0 };
+    await launch(services);
+    expect(services.reminders.scheduledReminder).toBeNull();
+  });
+
+  test('is scheduled again at launch when the system has lost it', async () => {
+    const { reminders } = await launch(createServices({ reminderTime: '08:05' }));
+    expect(reminders.scheduledReminder).toMatchObject({ hour: 8, minute: 5 });
+  });
+
+  test('keeps its schedule while the settings cannot be read', async () => {
+    const services = createServices({ reminderTime: '08:00' });
+    services.reminders.scheduledReminder = { hour: 8, minute: 0 };
+    services.storage.failCalls(READ_METHODS);
+    await launch(services);
+    expect(services.reminders.scheduledReminder).toEqual({ hour: 8, minute: 0 });
+  });
+
   test('does not request a permission that it has', async () => {
     const { reminder, reminders } = await launch(createServices());
     await reminder.setTime('08:05');
