@@ -5,14 +5,14 @@ import { useIsLocked } from '../hooks/useIsLocked';
 import { useServices } from '../hooks/useServices';
 import { ROUTES } from './routes';
 
-const EDITOR_ROUTE_NAMES = [ROUTES.entryEditor, ROUTES.guidedJournal];
+// These screens write entries. From a Journal pushed above one, the user could open the same
+// entry in an editor, and one writer would overwrite the other's changes.
+const ENTRY_WRITER_ROUTE_NAMES = [ROUTES.entryEditor, ROUTES.guidedJournal, ROUTES.restore];
 
-// An open editor stays on top. From a Journal pushed above it, the same entry could be opened in
-// a second editor, whose changes the first would overwrite.
 function openJournal(navigation) {
   const { routes } = navigation.getRootState();
-  const isEditing = routes.some(({ name }) => EDITOR_ROUTE_NAMES.includes(name));
-  if (!isEditing) navigation.navigate(ROUTES.journal);
+  const hasOpenWriter = routes.some(({ name }) => ENTRY_WRITER_ROUTE_NAMES.includes(name));
+  if (!hasOpenWriter) navigation.navigate(ROUTES.journal);
 }
 
 /** Opens the Journal when the reminder is tapped. Returns props for the `NavigationContainer`. */

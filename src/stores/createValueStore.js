@@ -49,10 +49,12 @@ export function createKeyStore({ collection, id, defaultValue }, { persistence, 
     return didSucceed(collection.write(id, store.getState().value));
   }
 
-  async function readValue() {
-    const { record, value, problem = null } = await collection.read(id);
-    if (problem === 'newerFormat') return setProblem('error', problem);
-    if (problem === 'corrupt') await persistence.copyToRecoveryKey(key, value);
+  function isReady() {
+    return store.getState().status === 'ready';
+  }
+
+  /** Replaces the value with the stored `record`, and applies the deferred updates to it. */
+  async function applyRecord(record, problem) {
     const updaters = deferredUpdaters;
     deferredUpdaters = [];
     store.setState({ value: { ...defaultValue, ...record } });
@@ -61,35 +63,40 @@ export function createKeyStore({ collection, id, defaultValue }, { persistence, 
     if (changeCount > 0) await writeValue();
   }
 
+  async function readKey() {
+    const result = await collection.read(id);
+    if (result.problem === 'corrupt') await persistence.copyToRecoveryKey(key, result.value);
+    return result;
+  }
+
+  async function readValue() {
+    const { record, problem = null } = await readKey().catch(() => ({ problem: 'readFailed' }));
+    // A restore during the read has already supplied a newer record.
+    if (isReady()) return;
+    if (problem === 'readFailed' || problem === 'newerFormat') setProblem('error', problem);
+    else await applyRecord(record, problem);
+  }
+
   async function load() {
-    if (store.getState().status === 'ready') return;
-    activeLoad ??= readValue()
-      .catch(() => setProblem('error', 'readFailed'))
-      .finally(() => {
-        activeLoad = null;
-      });
+    if (isReady()) return;
+    activeLoad ??= readValue().finally(() => {
+      activeLoad = null;
+    });
     await activeLoad;
   }
 
   /** `updater(value)` returns the next value. Resolves to whether storage accepted it. */
   async function update(updater) {
     const hasChanged = applyUpdater(updater);
-    if (store.getState().status === 'ready') {
-      return hasChanged ? writeValue() : !collection.hasFailedWrite(id);
-    }
+    if (isReady()) return hasChanged ? writeValue() : !collection.hasFailedWrite(id);
     deferredUpdaters.push(updater);
     await load();
-    return store.getState().status === 'ready' && !collection.hasFailedWrite(id);
+    return isReady() && !collection.hasFailedWrite(id);
   }
 
   collection.addRestoreListener((items) => {
     const item = items.find((other) => other.id === id);
-    if (!item) return;
-    const { status } = store.getState();
-    if (status === 'error') load();
-    if (status !== 'ready') return;
-    store.setState({ value: { ...defaultValue, ...item.record } });
-    setProblem('ready', null);
+    if (item) applyRecord(item.record, null);
   });
 
   return { ...store, load, update, getValue: () => store.getState().value };

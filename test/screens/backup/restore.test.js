@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { WRITE_METHODS } from '../../fakes';
 import { advanceTime, press } from '../../renderApp';
@@ -92,6 +92,16 @@ describe('restore', () => {
     services.storage.holdCalls(['multiSet']);
     await press('Restore this backup');
     await press('Go back');
+    expect(screen.getByRole('progressbar', { name: 'Restoring your backup' })).toBeOnTheScreen();
+  });
+
+  test('tapping the reminder opens no Journal above a running restore', async () => {
+    const { services, bytes } = await openRestore({ backup: BACKUP_STATE });
+    await pickFile(services, bytes);
+    services.storage.holdCalls(['multiSet']);
+    await press('Restore this backup');
+    act(() => services.reminders.openNotification());
+    await advanceTime();
     expect(screen.getByRole('progressbar', { name: 'Restoring your backup' })).toBeOnTheScreen();
   });
 

@@ -24,6 +24,19 @@ function createFixturePhone() {
   return createPhone({}, storage);
 }
 
+function getBackedUpValues() {
+  const names = DEFINITIONS.filter(({ isBackedUp }) => isBackedUp !== false).map(
+    ({ name }) => name,
+  );
+  return Object.fromEntries(
+    Object.entries(storedValues).filter(([key]) => names.includes(getCollectionName(key))),
+  );
+}
+
+function readStoredValues({ storage }) {
+  return Object.fromEntries([...storage.values].map(([key, value]) => [key, JSON.parse(value)]));
+}
+
 test('the fixture has a record of every collection', () => {
   expect(new Set(KEYS.map(getCollectionName))).toEqual(
     new Set(DEFINITIONS.map(({ name }) => name)),
@@ -41,16 +54,19 @@ test('every stored record of version 1 opens whole', async () => {
 });
 
 test('a backup of version 1 restores every backed-up record', async () => {
-  const names = DEFINITIONS.filter(({ isBackedUp }) => isBackedUp !== false).map(
-    ({ name }) => name,
-  );
-  const expectedPairs = Object.entries(storedValues).filter(([key]) =>
-    names.includes(getCollectionName(key)),
-  );
   const phone = createPhone();
   await phone.restore(BACKUP_BYTES);
-  const restoredPairs = [...phone.storage.values].map(([key, value]) => [key, JSON.parse(value)]);
-  expect(Object.fromEntries(restoredPairs)).toEqual(Object.fromEntries(expectedPairs));
+  expect(readStoredValues(phone)).toEqual(getBackedUpValues());
+});
+
+test('regression case 18: the records of every feature return after deleting all', async () => {
+  const phone = createFixturePhone();
+  const { bytes } = await phone.backUp();
+  await phone.stores.persistence.deleteAll();
+  const emptyPhone = phone.relaunch();
+  const outcomes = await emptyPhone.restore(bytes);
+  expect(outcomes.added).toBe(Object.keys(getBackedUpValues()).length);
+  expect(readStoredValues(emptyPhone)).toEqual(getBackedUpValues());
 });
 
 test('restoring the backup onto the install that made it writes nothing', async () => {

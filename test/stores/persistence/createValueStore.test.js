@@ -141,3 +141,32 @@ describe('a corrupt value', () => {
     expect(readRecoveryValues(storage)).toEqual([CORRUPT_VALUE, '{']);
   });
 });
+
+describe('a restore', () => {
+  function restoreItems(persistence, items) {
+    const [collection] = persistence.getCollections();
+    return collection.writeRestored([{ record: { items } }]);
+  }
+
+  test('is kept by a load that read a corrupt value before it', async () => {
+    const { list, addItem, persistence, storage } = launchWithValue(CORRUPT_VALUE);
+    const releaseRecoveryCopy = storage.holdCalls(['setItem']);
+    const load = list.load();
+    await flushPromises();
+    await restoreItems(persistence, ['restored']);
+    releaseRecoveryCopy();
+    await load;
+    await addItem('new');
+    expect(readItems(storage)).toEqual(['restored', 'new']);
+  });
+
+  test('keeps the updates made while the value was unreadable', async () => {
+    const { addItem, persistence, storage } = launchWithValue(STORED_VALUE);
+    storage.failCalls(READ_METHODS);
+    await addItem('new');
+    storage.stopFailing();
+    await restoreItems(persistence, ['restored']);
+    await flushPromises();
+    expect(readItems(storage)).toEqual(['restored', 'new']);
+  });
+});

@@ -2,6 +2,28 @@ import { createWriteQueue } from '../../../src/stores/persistence/writeQueue';
 import { createFakeStorage, WRITE_METHODS } from '../../fakes/storage';
 import { createDependencies, flushPromises } from './createDependencies';
 
+describe('removeBatch', () => {
+  function createNotes() {
+    const { persistence, storage } = createDependencies();
+    ['a', 'b', 'c'].forEach((id) => storage.values.set(`tarn:notes:${id}`, '{}'));
+    return { storage, notes: persistence.defineCollection({ name: 'notes' }) };
+  }
+
+  test('removes its ids with one storage call', async () => {
+    const { notes, storage } = createNotes();
+    await notes.removeBatch(['a', 'c']);
+    expect(storage.calls).toMatchObject([
+      { method: 'multiRemove', keys: ['tarn:notes:a', 'tarn:notes:c'] },
+    ]);
+  });
+
+  test('rejects when storage fails', async () => {
+    const { notes, storage } = createNotes();
+    storage.failCalls(WRITE_METHODS);
+    await expect(notes.removeBatch(['a'])).rejects.toThrow('disk is full');
+  });
+});
+
 describe('write queue', () => {
   let storage;
   let queue;
