@@ -1,19 +1,13 @@
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
-
 import { formatDay, formatLongDay } from '../domain/dates';
+import { useLoadedStore } from './useLoadedStore';
 import { useToday } from './useNow';
 import { useStores } from './useStores';
 
 /** Loads the `backup` store. Returns its value, its `status` and `lastBackupLabel`. */
 export function useBackupState() {
   const { backup } = useStores();
-  const { status, value } = useStore(backup);
+  const { status, value } = useLoadedStore(backup);
   const today = useToday();
-
-  useEffect(() => {
-    backup.load();
-  }, [backup]);
 
   function describeLastBackup() {
     if (status !== 'ready') return null;
