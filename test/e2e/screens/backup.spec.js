@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 import { buildEntry } from '../../support/seedData';
+import { enterCode, getShownCode, pickFile } from '../backupSteps';
 import { expect, test } from '../support/fixtures';
 
 const ENTRIES = [1, 2, 3, 4, 5, 6].map((daysAgo) =>
@@ -12,17 +13,6 @@ async function openSettings(app, seed) {
   await app.press('Settings');
 }
 
-async function pickFile(app, page, files) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.press('Choose backup file');
-  await (await fileChooser).setFiles(files);
-}
-
-async function enterCode(app, page, code) {
-  await page.getByRole('textbox', { name: 'Recovery code' }).fill(code);
-  await app.press('Continue');
-}
-
 test('backup and restore', async ({ app, page }) => {
   await app.launch({ data: { journal: ENTRIES } });
   await app.press('Journal');
@@ -31,7 +21,7 @@ test('backup and restore', async ({ app, page }) => {
   await app.checkScreen('backup');
   await app.press('Set up backup');
   await app.checkScreen('backup-code');
-  const code = await page.getByRole('group', { name: /^Recovery code/ }).innerText();
+  const code = await getShownCode(page);
   await app.press('I’ve saved it');
   await enterCode(app, page, code.slice(0, 12));
   await app.checkScreen('backup-code-check');
