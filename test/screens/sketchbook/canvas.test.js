@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { INKS, MAX_POINT_COUNT, PAPER_COLOR } from '../../../src/domain/sketch';
 import { WRITE_METHODS } from '../../fakes';
@@ -214,3 +215,33 @@ describe('export', () => {
     expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('a stroke that the back gesture interrupts', () => {
+    async function pressBack() {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await advanceTime();
+    }
+
+    async function drawIntoBackGesture() {
+      await startNewSketch();
+      touchCanvas([2, 50]).move([12, 50]);
+      fireEvent(getCanvas(), 'responderTerminate');
+      await pressBack();
+    }
+
+    test('does not close the canvas', async () => {
+      await drawIntoBackGesture();
+
+      expectStrokeCount('1 stroke');
+    });
+
+    test('does not block the following Back', async () => {
+      await drawIntoBackGesture();
+
+      await pressBack();
+
+      expect(screen.queryByRole('img', { name: /^Drawing canvas/ })).toBeNull();
+    });
+  });
+}

@@ -33,7 +33,7 @@ export function BrushButton({ brush, isExpanded, onPress }) {
 }
 
 /** Undo, redo, `children` and Save. Save leaves the screen, which writes any unsaved change. */
-export function ActionBar({ draft, children }) {
+export function ActionBar({ draft, isExporting, children }) {
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   return (
@@ -42,18 +42,18 @@ export function ActionBar({ draft, children }) {
         icon={Undo2}
         label="Undo"
         variant="surface"
-        disabled={!draft.canUndo}
+        disabled={isExporting || !draft.canUndo}
         onPress={draft.undo}
       />
       <IconButton
         icon={Redo2}
         label="Redo"
         variant="surface"
-        disabled={!draft.canRedo}
+        disabled={isExporting || !draft.canRedo}
         onPress={draft.redo}
       />
       {children}
-      <Button label="Save" isCompact onPress={goBack} style={styles.save} />
+      <Button label="Save" isCompact disabled={isExporting} onPress={goBack} style={styles.save} />
     </View>
   );
 }

@@ -30,10 +30,16 @@ export function CanvasMenu({ draft, isExporting, onExport }) {
       icon: BrushCleaning,
       accent: 'orange',
       label: 'Clear canvas',
-      disabled: draft.strokes.length === 0,
+      disabled: isExporting || draft.strokes.length === 0,
       onPress: draft.clear,
     },
-    { icon: Trash, label: 'Delete sketch', isDestructive: true, onPress: deleteDraft },
+    {
+      icon: Trash,
+      label: 'Delete sketch',
+      isDestructive: true,
+      disabled: isExporting,
+      onPress: deleteDraft,
+    },
   ];
   return <MenuButton title="This sketch" variant="surface" items={items} />;
 }

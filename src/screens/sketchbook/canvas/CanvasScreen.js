@@ -73,7 +73,7 @@ export function CanvasScreen({ route }) {
           />
         )}
       </View>
-      <ActionBar draft={draft}>
+      <ActionBar draft={draft} isExporting={isExporting}>
         {isShortWindow && (
           <BrushButton
             brush={brush}

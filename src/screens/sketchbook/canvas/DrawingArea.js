@@ -9,7 +9,7 @@ import { Paper } from '../Paper';
 import { StrokeLayer } from '../StrokeLayer';
 import { DrawingSurface } from './DrawingSurface';
 
-// Keeps the paper out of the strip where Android's back gesture starts.
+// The default width of Android's back gesture area. `useBackGestureGuard` handles a wider one.
 const EDGE_MARGIN = 24;
 
 /** The paper, as large as fits. `draft` is the result of `useSketchDraft`. */

@@ -5,6 +5,7 @@ import { toCanvasPoint } from '../../../domain/strokeGeometry';
 import { useAppStateChange } from '../../../hooks/useAppStateChange';
 import { CanvasSvg, InkPath } from '../StrokeLayer';
 import { useActiveStroke } from './useActiveStroke';
+import { useBackGestureGuard } from './useBackGestureGuard';
 
 const Segment = memo(InkPath);
 
@@ -24,6 +25,7 @@ const SegmentLayer = memo(function SegmentLayer({ segments, color, width }) {
  */
 export function DrawingSurface({ label, paperWidth, isEnabled, onStart, ...strokeOptions }) {
   const { preview, startStroke, extendStroke, finishStroke } = useActiveStroke(strokeOptions);
+  const setIgnoresNextBack = useBackGestureGuard();
   const pointerRef = useRef(null);
 
   useAppStateChange(finishStroke);
@@ -37,6 +39,7 @@ export function DrawingSurface({ label, paperWidth, isEnabled, onStart, ...strok
     // Later positions come from pageX, since locationX is unreliable outside the view on Android.
     pointerRef.current = { identifier, originX: pageX - locationX, originY: pageY - locationY };
     startStroke(toCanvasPoint(locationX, locationY, paperWidth));
+    setIgnoresNextBack(false);
     onStart();
   }
 
@@ -51,6 +54,11 @@ export function DrawingSurface({ label, paperWidth, isEnabled, onStart, ...strok
     if (!findPointerTouch(event)) finishStroke();
   }
 
+  function handleTerminate() {
+    finishStroke();
+    setIgnoresNextBack(true);
+  }
+
   return (
     <View
       accessible
@@ -62,7 +70,7 @@ export function DrawingSurface({ label, paperWidth, isEnabled, onStart, ...strok
       onResponderMove={handleMove}
       onResponderEnd={handleEnd}
       onResponderRelease={finishStroke}
-      onResponderTerminate={finishStroke}
+      onResponderTerminate={handleTerminate}
       style={[StyleSheet.absoluteFill, styles.surface]}
     >
       {preview && (
