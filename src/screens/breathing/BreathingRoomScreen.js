@@ -13,6 +13,7 @@ import { useOpenContent } from '../../hooks/useOpenContent';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/layout';
 import { PatternCard } from './PatternCard';
+import { PatternCaution } from './PatternCaution';
 import { RecentSessions } from './RecentSessions';
 import { RoundsCard } from './RoundsCard';
 
@@ -50,6 +51,7 @@ function SessionSetup({ choice, onChange }) {
         <RecentSessions />
       </ScrollBody>
       <Footer>
+        {pattern.caution && <PatternCaution caution={pattern.caution} />}
         <Button label="Start" icon={Play} onPress={() => openContent(pattern, { rounds })} />
       </Footer>
     </>

@@ -1,12 +1,11 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { RADII, SPACING } from '../../theme/layout';
+import { SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RhythmChart } from './RhythmChart';
 
@@ -19,18 +18,14 @@ function formatRhythm({ phases }) {
     .join(', ');
 }
 
-/** A radio card. The selected one also shows its caution. */
 export function PatternCard({ pattern, isSelected, onSelect }) {
   const { colors } = useTheme();
   const rhythm = formatRhythm(pattern);
-  const caution = isSelected ? pattern.caution : null;
   return (
     <Card
       role="radio"
       aria-checked={isSelected}
-      aria-label={[`${pattern.title}.`, `${rhythm}.`, pattern.body, caution]
-        .filter(Boolean)
-        .join(' ')}
+      aria-label={`${pattern.title}. ${rhythm}. ${pattern.body}`}
       onPress={onSelect}
       style={[styles.card, isSelected && { borderColor: colors.primary }]}
     >
@@ -51,14 +46,6 @@ export function PatternCard({ pattern, isSelected, onSelect }) {
       <Text variant="caption" color="textSecondary">
         {pattern.body}
       </Text>
-      {caution && (
-        <View style={[styles.caution, { backgroundColor: colors.orangeTint }]}>
-          <Icon icon={Info} size={18} color="orange" />
-          <Text variant="caption" style={styles.texts}>
-            {caution}
-          </Text>
-        </View>
-      )}
     </Card>
   );
 }
@@ -67,5 +54,4 @@ const styles = StyleSheet.create({
   card: { gap: 8, padding: 12, borderWidth: 2, borderColor: 'transparent' },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   texts: { flex: 1, gap: 2 },
-  caution: { flexDirection: 'row', gap: 8, padding: 10, borderRadius: RADII.badge },
 });

@@ -37,7 +37,8 @@ export function RoundsCard({ pattern, rounds, onChange }) {
   return (
     <Card
       accessible
-      role="slider"
+      // iOS gives the adjustable trait only to this role name, not to role="slider".
+      accessibilityRole="adjustable"
       aria-label="Rounds"
       aria-valuemin={MIN_ROUNDS}
       aria-valuemax={MAX_ROUNDS}

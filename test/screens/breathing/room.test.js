@@ -9,7 +9,7 @@ async function openBreathingRoom() {
 }
 
 async function stepRounds(actionName) {
-  const slider = screen.getByRole('slider', { name: 'Rounds' });
+  const slider = screen.getByRole('adjustable', { name: 'Rounds' });
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime();
 }
@@ -44,7 +44,9 @@ describe('Breathing Room', () => {
     await app.relaunch();
     await openBreathingRoom();
     expect(screen.getByRole('radio', { name: /^Box breathing/ })).toBeChecked();
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '6 rounds, 1 min 36 sec' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: '6 rounds, 1 min 36 sec',
+    });
   });
 
   test('does not step below one round', async () => {
