@@ -8,10 +8,7 @@ import { ScrollBody, useBodyStyle } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/layout';
 import { SortableToolRow } from './SortableToolRow';
-import { useHapticCue } from './useHapticCue';
-
-// Above the scroll view's touch slop, so that the list's pan gesture does not take over scrolling.
-const DRAG_ACTIVATION_DISTANCE = 16;
+import { useDragProps } from './useDragProps';
 
 /**
  * The user's tools, with drag to reorder and swipe to remove. `list` is the result of
@@ -27,7 +24,16 @@ export function SortableToolList({
 }) {
   const { tools, isLoading, hasLoadError, reload } = list;
   const bodyStyle = useBodyStyle({ extraBottomPadding });
-  const playCue = useHapticCue();
+
+  function moveTool(fromIndex, toIndex) {
+    const ids = tools.map((tool) => tool.id);
+    const [movedId] = ids.splice(fromIndex, 1);
+    ids.splice(toIndex, 0, movedId);
+    onReorder(ids);
+    AccessibilityInfo.announceForAccessibility(`Moved to ${toIndex + 1} of ${ids.length}`);
+  }
+
+  const dragProps = useDragProps(moveTool);
 
   if (isLoading) return <LoadingState label="Loading your tools" />;
   if (tools.length === 0) {
@@ -41,15 +47,6 @@ export function SortableToolList({
         )}
       </ScrollBody>
     );
-  }
-
-  function moveTool(fromIndex, toIndex) {
-    if (fromIndex === toIndex) return;
-    const ids = tools.map((tool) => tool.id);
-    const [movedId] = ids.splice(fromIndex, 1);
-    ids.splice(toIndex, 0, movedId);
-    onReorder(ids);
-    AccessibilityInfo.announceForAccessibility(`Moved to ${toIndex + 1} of ${ids.length}`);
   }
 
   function renderRow({ item: tool, drag, isActive }) {
@@ -93,9 +90,7 @@ export function SortableToolList({
       keyExtractor={(tool) => tool.id}
       renderItem={renderRow}
       ListHeaderComponent={listHeader}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragBegin={() => playCue('selection')}
-      onDragEnd={({ from, to }) => moveTool(from, to)}
+      {...dragProps}
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={[bodyStyle, styles.content]}

@@ -33,6 +33,7 @@ function RemoveBackground() {
 function DragHandle({ onDragStart }) {
   return (
     <Pressable
+      accessible={false}
       aria-hidden
       tabIndex={-1}
       delayLongPress={HANDLE_DELAY_MS}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { getToolAppearance } from '../../components/contentAppearance';
@@ -71,7 +71,7 @@ function DoneButton({ toolId }) {
     if (!isInXpedition) showToast({ message: 'Well done for taking that time.' });
   }
 
-  return <Button icon={Check} label="Done" onPress={finishTool} />;
+  return <Button label="Done" onPress={finishTool} style={styles.doneButton} />;
 }
 
 export function ToolDetail({ tool }) {
@@ -99,9 +99,17 @@ export function ToolDetail({ tool }) {
         <ToolUsage toolId={tool.id} />
       </ScrollBody>
       <Footer>
-        {tool.durationSec ? <ToolTimer durationSec={tool.durationSec} /> : null}
-        <DoneButton toolId={tool.id} />
+        <View style={styles.controls}>
+          {tool.durationSec ? <ToolTimer durationSec={tool.durationSec} /> : null}
+          <DoneButton toolId={tool.id} />
+        </View>
       </Footer>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // One row, which stays below a toast. It wraps only for large text on a narrow screen.
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  doneButton: { flexGrow: 1 },
+});

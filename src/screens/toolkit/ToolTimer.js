@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -7,63 +6,62 @@ import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { IconBadge } from '../../components/IconBadge';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { formatClockDuration } from '../../domain/formatting';
-import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/layout';
+import { useHapticCue } from '../../hooks/useHapticCue';
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/layout';
+import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_CHROME_FONT_SCALE } from '../../theme/typography';
-import { useCountdown } from './useCountdown';
-import { useHapticCue } from './useHapticCue';
+import { useToolTimer } from './useToolTimer';
 
-const STATUS_LABELS = {
-  idle: 'Optional timer',
-  running: 'No rush',
-  paused: 'Paused',
-  finished: 'Time’s up',
-};
+const STATUS_LABELS = { idle: 'Optional timer', paused: 'Paused', ended: 'Time’s up' };
 
-function TimerControl({ countdown: { status, start, pause } }) {
-  if (status === 'finished') return <IconBadge icon={Check} accent="green" />;
+function TimerControl({ timer, status }) {
+  const { colors } = useTheme();
+  if (status === 'ended') {
+    return (
+      <View style={[styles.endMark, { backgroundColor: colors.greenTint }]}>
+        <Icon icon={Check} size={22} color="green" />
+      </View>
+    );
+  }
   const buttonProps = {
-    idle: { icon: Play, label: 'Start timer', onPress: start },
-    running: { icon: Pause, label: 'Pause timer', onPress: pause },
-    paused: { icon: Play, label: 'Resume timer', onPress: start },
+    idle: { icon: Play, label: 'Start timer', onPress: timer.start },
+    running: { icon: Pause, label: 'Pause timer', onPress: timer.pause },
+    paused: { icon: Play, label: 'Resume timer', onPress: timer.start },
   }[status];
   return <IconButton variant="primary" fill="onPrimary" {...buttonProps} />;
 }
 
 export function ToolTimer({ durationSec }) {
-  const { keepAwake } = useServices();
-  const playCue = useHapticCue();
-  const countdown = useCountdown(durationSec);
-  const { status, remainingSec } = countdown;
-  const shouldKeepAwake = useIsFocused() && status === 'running';
+  const playHapticCue = useHapticCue();
+  const { timer, status, elapsedSec } = useToolTimer(durationSec);
 
-  useEffect(() => {
-    if (!shouldKeepAwake) return undefined;
-    keepAwake.activate();
-    return () => void keepAwake.deactivate();
-  }, [keepAwake, shouldKeepAwake]);
-
-  const announceFinish = useEffectEvent(() => {
-    playCue('success');
-    AccessibilityInfo.announceForAccessibility(STATUS_LABELS.finished);
+  const announceEnd = useEffectEvent(() => {
+    playHapticCue('success');
+    AccessibilityInfo.announceForAccessibility(STATUS_LABELS.ended);
   });
   useEffect(() => {
-    if (status === 'finished') announceFinish();
+    if (status === 'ended') announceEnd();
   }, [status]);
 
   return (
     <Card style={styles.card}>
-      <TimerControl countdown={countdown} />
+      <TimerControl timer={timer} status={status} />
       <View style={styles.readout}>
-        <View style={styles.texts}>
-          <Text variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.time}>
-            {formatClockDuration(remainingSec)}
-          </Text>
+        <Text variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.time}>
+          {formatClockDuration(durationSec - elapsedSec)}
+        </Text>
+        {status === 'running' ? (
+          <ProgressBar
+            label="Timer"
+            percent={Math.floor((100 * elapsedSec) / durationSec)}
+            style={styles.progress}
+          />
+        ) : (
           <Text
             variant="caption"
             color="textSecondary"
@@ -71,34 +69,33 @@ export function ToolTimer({ durationSec }) {
           >
             {STATUS_LABELS[status]}
           </Text>
-        </View>
-        <ProgressBar label="Timer" percent={Math.floor(100 * (1 - remainingSec / durationSec))} />
+        )}
       </View>
-      <IconButton
-        icon={RotateCcw}
-        label="Reset timer"
-        disabled={status === 'idle'}
-        onPress={countdown.reset}
-      />
+      {status !== 'idle' && (
+        <IconButton icon={RotateCcw} label="Reset timer" onPress={timer.reset} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 3,
+    flexBasis: 174,
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: 4,
-    padding: 10,
-    paddingRight: 4,
+    padding: 5,
+    borderRadius: RADII.full,
   },
-  readout: { flex: 1, gap: 4, marginLeft: SPACING.gap, marginRight: 4 },
-  texts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 8,
+  endMark: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
   },
+  readout: { flex: 1, marginLeft: 10 },
   time: { fontVariant: ['tabular-nums'] },
+  // With its margins the bar is as high as the caption that it replaces.
+  progress: { marginVertical: 5 },
 });

@@ -9,20 +9,22 @@ import { useLoadedStore } from '../../hooks/useLoadedStore';
 import { useToday } from '../../hooks/useNow';
 import { useStores } from '../../hooks/useStores';
 
+const STATUS_LABELS = { loading: 'Loading history…', error: 'History couldn’t be loaded.' };
+
 /** Says how often the tool `toolId` was used. */
 export function ToolUsage({ toolId }) {
   const { toolUses } = useStores();
   const { status, events } = useLoadedStore(toolUses);
   const today = useToday();
 
-  if (status === 'error') return <LinkButton label="Reload history" onPress={toolUses.load} />;
   const uses = events.filter((event) => event.toolId === toolId);
   return (
     <View style={styles.row}>
       <Icon icon={CalendarCheck} size={18} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {status === 'ready' ? describeToolUses(uses, today) : 'Loading history…'}
+        {status === 'ready' ? describeToolUses(uses, today) : STATUS_LABELS[status]}
       </Text>
+      {status === 'error' && <LinkButton label="Retry" onPress={toolUses.load} />}
     </View>
   );
 }

@@ -88,6 +88,24 @@ test('the handle drags a tool in My toolkit', async ({ app, page }) => {
   await expect(getRows(page)).toHaveText([/^Kind voice/, /^Five senses/, /^Slow walk/]);
 });
 
+test('a row does not jump when it is held after a swipe over the list', async ({ app, page }) => {
+  await app.launch({ data: { toolkit: buildToolkit({ backpackIds: BACKPACK_IDS }) } });
+  await app.press('See all Backpack tools');
+  const row = getRows(page).filter({ hasText: 'Five senses' });
+  const { x, y: restingY } = await getRowBox(page, 'Five senses');
+  const belowRowsY = restingY + 300;
+  await page.mouse.move(x, belowRowsY);
+  await page.mouse.down();
+  await page.mouse.move(x, belowRowsY + 150, { steps: MOVE_COUNT });
+  await page.mouse.up();
+
+  await row.hover();
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_DELAY_MS);
+
+  expect(Math.abs((await row.boundingBox()).y - restingY)).toBeLessThan(5);
+});
+
 test('Undo returns a swiped tool to its position in the Backpack', async ({ app, page }) => {
   await app.launch({ data: { toolkit: buildToolkit({ backpackIds: BACKPACK_IDS }) } });
   await app.press('See all Backpack tools');

@@ -46,8 +46,13 @@ test('Backpack and tool detail', async ({ app, page }) => {
   await app.press('See all Backpack tools');
   await app.checkScreen('backpack');
   await app.press(/^Five senses,/);
-  await app.press('Start timer');
   await app.checkScreen('tool-detail');
+  await app.press('Start timer');
+  await page.clock.fastForward(70_000);
+  await app.press('Remove Five senses from Backpack');
+  await app.checkScreen('tool-timer-running');
+  await page.clock.fastForward(120_000);
+  await app.checkScreen('tool-timer-ended');
 });
 
 test('My toolkit and a custom tool', async ({ app }) => {

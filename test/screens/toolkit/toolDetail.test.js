@@ -74,6 +74,16 @@ test('the screen stays awake until the timer ends', async () => {
   expect(app.services.keepAwake.isActive).toBe(false);
 });
 
+test('a running timer does not keep the lock screen awake', async () => {
+  const app = await openTool({ lockEnabled: true });
+  await press('Start timer');
+  app.services.authentication.result = 'cancelled';
+
+  await suspendApp(app, 1000);
+
+  expect(app.services.keepAwake.isActive).toBe(false);
+});
+
 test.each([
   [true, ['success']],
   [false, []],

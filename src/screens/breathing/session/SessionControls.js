@@ -27,7 +27,7 @@ export function SessionControls({ timer, isRunning }) {
       />
       <Touchable
         aria-label={isRunning ? 'Pause' : 'Resume'}
-        onPress={isRunning ? timer.pause : timer.resume}
+        onPress={isRunning ? timer.pause : timer.start}
         style={[styles.primary, { backgroundColor: colors.onHeader }]}
       >
         <Icon icon={isRunning ? Pause : Play} size={26} color="onMood" fill="onMood" />

@@ -3,23 +3,24 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppStateChange } from '../../../hooks/useAppStateChange';
-import { useServices } from '../../../hooks/useServices';
-import { createSessionTimer } from '../../../stores/createSessionTimer';
+import { useKeepAwake } from '../../../hooks/useKeepAwake';
+import { createTimer } from '../../../stores/createTimer';
 
 /**
- * Starts a `createSessionTimer` with the arguments of the first render. It pauses when the app or
- * the screen loses focus, and keeps the screen awake while it runs.
+ * Starts a timer on the monotonic clock, with the arguments of the first render. It pauses when the
+ * app or the screen loses focus, and keeps the screen awake while it runs.
  */
 export function useSessionTimer(totalSec, onEnd) {
   const navigation = useNavigation();
-  const { keepAwake } = useServices();
-  const [timer] = useState(() => createSessionTimer(totalSec, onEnd));
+  const [timer] = useState(() =>
+    createTimer({ totalSec, getNowMs: () => performance.now(), onEnd }),
+  );
   const { status, elapsedSec } = useStore(timer);
   const isRunning = status === 'running';
 
   useEffect(() => {
-    timer.resume();
-    return timer.pause;
+    timer.start();
+    return timer.reset;
   }, [timer]);
 
   useEffect(() => navigation.addListener('blur', timer.pause), [navigation, timer]);
@@ -28,11 +29,7 @@ export function useSessionTimer(totalSec, onEnd) {
     if (appState !== 'active') timer.pause();
   });
 
-  useEffect(() => {
-    if (!isRunning) return undefined;
-    keepAwake.activate();
-    return () => void keepAwake.deactivate();
-  }, [isRunning, keepAwake]);
+  useKeepAwake(isRunning);
 
   return { timer, isRunning, elapsedSec };
 }

@@ -1,5 +1,5 @@
-import { useServices } from '../../hooks/useServices';
-import { useSetting } from '../../hooks/useSetting';
+import { useServices } from './useServices';
+import { useSetting } from './useSetting';
 
 /** Returns `playCue(cue)`, which does nothing while the haptics setting is off. */
 export function useHapticCue() {
