@@ -1,4 +1,5 @@
-import axe from 'axe-core';
+// Each page parses axe-core again, so it gets the minified build.
+const AXE_PATH = require.resolve('axe-core/axe.min.js');
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
@@ -11,7 +12,7 @@ const BROWSER_ONLY_RULES = {
 
 /** Resolves to one line for each serious or critical axe-core violation in the app. */
 export async function findSeriousViolations(page) {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.addScriptTag({ path: AXE_PATH });
   const violations = await page.evaluate(
     async (rules) =>
       (await window.axe.run('#root', { rules, resultTypes: ['violations'] })).violations,

@@ -23,7 +23,9 @@ function scaleText() {
     return 2;
   }
 
-  const texts = [...document.querySelectorAll('#root [dir="auto"]')].map((element) => {
+  // Only outermost texts have `dir`. A nested text can set its own size, so it is scaled too.
+  const selector = '#root [dir="auto"], #root [dir="auto"] *';
+  const texts = [...document.querySelectorAll(selector)].map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight, cssText: element.style.cssText };
   });
