@@ -9,12 +9,15 @@ import { Text } from '../../components/Text';
 import { splitRecoveryCode } from '../../domain/recoveryCode';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const GROUPS_PER_LINE = 3;
+/** Two groups fit on a line at 200% text, so every text size shows the same three lines. */
+function formatCodeLines(groups) {
+  const lines = [groups.slice(0, 2), groups.slice(2, 4), groups.slice(4)];
+  return lines.map((line) => line.join('  ')).join('\n');
+}
 
 export function RecoveryCodeDisplay({ title, code }) {
   const { colors } = useTheme();
   const groups = splitRecoveryCode(code);
-  const lines = [groups.slice(0, GROUPS_PER_LINE), groups.slice(GROUPS_PER_LINE)];
   // A screen reader would otherwise pronounce each group as a word.
   const spelledCode = groups.map((group) => [...group].join(' ')).join(', ');
   return (
@@ -32,7 +35,7 @@ export function RecoveryCodeDisplay({ title, code }) {
         style={[styles.card, { borderColor: colors.primary }]}
       >
         <Text selectable variant="title" align="center" style={styles.code}>
-          {lines.map((line) => line.join('  ')).join('\n')}
+          {formatCodeLines(groups)}
         </Text>
       </Card>
       <RowGroup>
@@ -54,5 +57,5 @@ export function RecoveryCodeDisplay({ title, code }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 4, borderWidth: 1.5 },
-  code: { lineHeight: 34, letterSpacing: 0.5 },
+  code: { lineHeight: 30, letterSpacing: 0.5 },
 });

@@ -68,7 +68,7 @@ export function DeleteAllRow() {
         <DangerDialog
           icon={Trash}
           title="Delete all your data?"
-          message="Your journal, sketches, chats, tools, progress and settings will be removed from this phone. Backups and anything you’ve exported stay where you put them."
+          message="Your journal, sketches, chats, tools, progress and settings will be removed from this phone. Backups and exports are kept."
           action={{ label: 'Continue', onPress: () => setStep('finalConfirmation') }}
           onClose={closeDialog}
         />

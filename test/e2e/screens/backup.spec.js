@@ -54,15 +54,32 @@ test('backup and restore', async ({ app, page }) => {
   await app.checkScreen('recovery-code');
 });
 
-test('backup progress', async ({ app, page }) => {
+test('backup progress and failure', async ({ app, page }) => {
   const backup = { recoveryCode: 'A'.repeat(30), lastBackupAt: null, isSuggestionDismissed: true };
   await openSettings(app, { data: { journal: ENTRIES, backup } });
   await page.evaluate(() => {
-    window.tarnDev.services.crypto.encrypt = () => new Promise(() => {});
+    window.tarnDev.services.backupFiles.writeFile = () =>
+      new Promise((resolve, reject) => {
+        window.failWrite = () => reject(new Error('Injected write failure.'));
+      });
   });
   await app.press(/^Back up,/);
   await app.press('Back up now');
   await app.checkScreen('backup-progress');
+  await page.evaluate(() => window.failWrite());
+  await app.checkScreen('backup-failed');
+});
+
+test('failed reads', async ({ app, page }) => {
+  await app.launch();
+  await page.getByText('Good morning').waitFor();
+  await app.setFailure('readFailure');
+  await app.press('Settings');
+  await app.press(/^Back up/);
+  await app.checkScreen('backup-load-error');
+  await app.press('Go back');
+  await app.press(/^Export journal/);
+  await app.checkScreen('export-load-error');
 });
 
 test('empty export', async ({ app }) => {
