@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 
 import { Dialog } from './Dialog';
 
@@ -11,6 +11,9 @@ export function ConfirmProvider({ children }) {
     (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
     [],
   );
+
+  // A request that is replaced or unmounted counts as cancelled, so that no caller waits forever.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function resolveRequest(isConfirmed) {
     setRequest(null);

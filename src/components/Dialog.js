@@ -16,7 +16,7 @@ export function Dialog({ icon, accent, title, message, actions, onClose, childre
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay onClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View
           role="dialog"

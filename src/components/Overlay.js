@@ -1,8 +1,9 @@
 import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useId, useState } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, ReduceMotion } from 'react-native-reanimated';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { ANIMATION_DURATION_MS } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
 
@@ -33,11 +34,13 @@ export function OverlayProvider({ children }) {
 
 /**
  * A scrim with `children` above it, open while mounted. The children render in the provider, so
- * they cannot use the screen's navigation context.
+ * they cannot use the screen's navigation context. Screen readers announce `label` on opening.
  */
-export function Overlay({ onClose, children }) {
+export function Overlay({ label, onClose, children }) {
   const { colors } = useTheme();
   const setOverlayCount = useContext(OverlayCountContext);
+  const overlayId = useId();
+  useAnnouncement(label);
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -58,6 +61,8 @@ export function Overlay({ onClose, children }) {
   return (
     <Portal hostName={HOST_NAME}>
       <Animated.View
+        // `PortalHost` adds no keys, so an overlay would take over the state of one that closed.
+        key={overlayId}
         entering={FADE_IN}
         exiting={FADE_OUT}
         onAccessibilityEscape={onClose}

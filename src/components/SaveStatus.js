@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE } from '../theme/layout';
 import { MAX_CHROME_FONT_SCALE } from '../theme/typography';
 import { Icon } from './Icon';
@@ -23,9 +23,7 @@ function StatusText(props) {
 
 /** Shows the `status` of `useAutosave`: nothing for 'idle', and Retry for 'failed'. */
 export function SaveStatus({ status, onRetry }) {
-  useEffect(() => {
-    if (status === 'failed') AccessibilityInfo.announceForAccessibility('Not saved');
-  }, [status]);
+  useAnnouncement(status === 'failed' && 'Not saved');
 
   if (status === 'idle') return null;
   if (status === 'failed') {

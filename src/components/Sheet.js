@@ -39,7 +39,7 @@ export function Sheet({ title, action, onClose, renderList, children }) {
     </View>
   );
   return (
-    <Overlay onClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}

@@ -27,6 +27,20 @@ test('acceptance check 7: an entry survives a reload, and is gone once deleted',
   await expect(page.getByText('No entries yet — pick a prompt.')).toBeVisible();
 });
 
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`regression case 11: the mood choices are in the viewport (motion: ${reducedMotion})`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await app.launch();
+    await app.press('Free write');
+    await page.getByLabel('Entry text').fill('Mid-sentence');
+    await app.press('Add mood');
+    await expect(page.getByRole('radiogroup', { name: 'Mood' })).toBeInViewport({ ratio: 1 });
+  });
+}
+
 // Los Angeles moves its clocks forward on 14 March 2027.
 test('regression case 12: an entry from Auckland keeps its date in Los Angeles', async ({
   app,
