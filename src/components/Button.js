@@ -21,6 +21,7 @@ export function Button({
   isCompact = false,
   icon,
   trailingIcon,
+  labelProps,
   style,
   ...props
 }) {
@@ -43,6 +44,7 @@ export function Button({
         color={foreground}
         align="center"
         style={styles.label}
+        {...labelProps}
       >
         {label}
       </Text>

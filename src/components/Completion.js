@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { FLOATING_SHADOW, SPACING } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ function BurstStar({ x, y, size, progress }) {
 /** The end of a guided journal, a breathing session or an Xpedition; `children` follow the text. */
 export function Completion({ icon, accent = 'primary', title, message, children }) {
   const { colors } = useTheme();
+  const isShortWindow = useIsShortWindow();
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -41,7 +43,7 @@ export function Completion({ icon, accent = 'primary', title, message, children 
 
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.burst}>
+      <View aria-hidden style={[styles.burst, isShortWindow && styles.smallBurst]}>
         {STARS.map((star) => (
           <BurstStar key={star.x} {...star} progress={progress} />
         ))}
@@ -63,6 +65,7 @@ export function Completion({ icon, accent = 'primary', title, message, children 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: SPACING.gap },
   burst: { height: 140, alignItems: 'center', justifyContent: 'center' },
+  smallBurst: { height: 88, transform: [{ scale: 0.7 }] },
   star: { position: 'absolute' },
   badge: {
     width: 92,

@@ -1,18 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { SPACING } from '../theme/layout';
 import { SpotIllustration } from './illustrations/SpotIllustration';
 import { Text } from './Text';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 /**
  * A picture, a title, a message and optional buttons (`children`), centred in a scrolling parent.
  * `illustration` is a `SpotIllustration` name.
  */
 export function EmptyState({ illustration, title, message, isCompact = false, children }) {
-  const { height } = useWindowDimensions();
-  const size = isCompact || height < SHORT_WINDOW_HEIGHT ? 128 : 208;
+  const isShortWindow = useIsShortWindow();
+  const size = isCompact || isShortWindow ? 128 : 208;
   return (
     <View style={styles.container}>
       <SpotIllustration name={illustration} size={size} />

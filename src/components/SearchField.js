@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/layout';
+import { MAX_CHROME_FONT_SCALE } from '../theme/typography';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,6 +22,7 @@ export function SearchField({ label, value, onChangeText, trailing }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (
