@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { getContentItem, PROMPTS } from '../../../src/data/content';
 import { advanceTime, press, renderApp } from '../../renderApp';
@@ -59,6 +61,22 @@ describe('editor', () => {
     await press('Stuck? Try a starter');
     await press('The one I keep coming back to is…');
     expect(getInput()).toHaveDisplayValue('First. The one I keep coming back to is Last.');
+  });
+
+  test('regression case 10: opening the keyboard scrolls to the caret once', async () => {
+    await openStoredEntry(buildEntry({ text: 'Line\n'.repeat(200) }));
+    const setSelection = jest.fn();
+    screen.UNSAFE_getAllByType(TextInput).at(-1).instance.setSelection = setSelection;
+    const [, onKeyboardShown] = KeyboardEvents.addListener.mock.calls.findLast(
+      ([eventName]) => eventName === 'keyboardDidShow',
+    );
+    fireEvent(getInput(), 'focus');
+    fireEvent(getInput(), 'selectionChange', {
+      nativeEvent: { selection: { start: 995, end: 995 } },
+    });
+    onKeyboardShown();
+    onKeyboardShown();
+    expect(setSelection.mock.calls).toEqual([[995, 995]]);
   });
 
   test('regression case 11: the mood sheet shows its choices while typing', async () => {

@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -10,16 +9,48 @@ import { ThemedTextInput } from '../../../components/TextField';
 import { formatNumber } from '../../../domain/formatting';
 import { MAX_ENTRY_LENGTH } from '../../../domain/journalEntry';
 import { insertStarter } from '../../../domain/textEditing';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { RADII, SPACING } from '../../../theme/layout';
+import { MAX_CHROME_FONT_SCALE } from '../../../theme/typography';
 import { Starters } from './Starters';
+import { useCaret } from './useCaret';
 
 const LIMIT_MESSAGE = `That didn’t fit: an entry holds up to ${formatNumber(MAX_ENTRY_LENGTH)} characters. Your text is unchanged.`;
+
+// At this scale the question is already larger than the entry text at 200%.
+const MAX_QUESTION_FONT_SCALE = 1.4;
+
+function FullQuestion({ eyebrow, question, reassurance }) {
+  return (
+    <View style={styles.fullQuestion}>
+      {eyebrow}
+      <Text role="heading" variant="promptLarge" maxFontSizeMultiplier={MAX_QUESTION_FONT_SCALE}>
+        {question}
+      </Text>
+      {reassurance ? <Text color="textSecondary">{reassurance}</Text> : null}
+    </View>
+  );
+}
+
+function CompactQuestion({ question, lineCount }) {
+  return (
+    <Text
+      role="heading"
+      variant="entry"
+      numberOfLines={lineCount}
+      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+    >
+      {question}
+    </Text>
+  );
+}
 
 /**
  * A question above a text area. `onChangeText` returns whether it accepted the text.
  *
- * The text area fills the space above the keyboard and scrolls itself, so the platform keeps the
- * caret visible. The question gives up its space first.
+ * Without the keyboard, content that overflows scrolls as one page. With it, the question is
+ * truncated and the text area fills the remaining height and scrolls itself.
  */
 export function WritingArea({
   eyebrow,
@@ -31,84 +62,80 @@ export function WritingArea({
   autoFocus,
   onChangeText,
 }) {
-  const inputRef = useRef(null);
-  const caretIndexRef = useRef(null);
-  // Set only to move the caret after a starter: a controlled selection interrupts IME composition.
-  const [requestedSelection, setRequestedSelection] = useState(undefined);
+  const { inputProps, getCaretIndex, moveCaret, releaseSelection } = useCaret();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShortWindow = useIsShortWindow();
+  const showsStarters = Boolean(starters) && !(isKeyboardVisible && isShortWindow);
+  useAnnouncement(wasChangeRefused && LIMIT_MESSAGE);
 
   function addStarter(starter) {
-    const result = insertStarter(text, caretIndexRef.current ?? text.length, starter);
-    if (!onChangeText(result.text)) return;
-    inputRef.current.focus();
-    caretIndexRef.current = result.caretIndex;
-    setRequestedSelection({ start: result.caretIndex, end: result.caretIndex });
-  }
-
-  function trackSelection({ nativeEvent }) {
-    caretIndexRef.current = nativeEvent.selection.end;
-    setRequestedSelection(undefined);
+    const result = insertStarter(text, getCaretIndex() ?? text.length, starter);
+    if (onChangeText(result.text)) moveCaret(result.caretIndex);
   }
 
   function changeText(nextText) {
-    setRequestedSelection(undefined);
+    releaseSelection();
     onChangeText(nextText);
   }
 
   return (
-    <View style={styles.area}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.header}
-        contentContainerStyle={styles.headerContent}
-      >
-        <View style={[styles.texts, !starters && styles.textsWithoutStarters]}>
-          {!isKeyboardVisible && eyebrow}
-          <Text role="heading" variant={isKeyboardVisible ? 'entry' : 'promptLarge'}>
-            {question}
-          </Text>
-          {reassurance && !isKeyboardVisible ? (
-            <Text color="textSecondary">{reassurance}</Text>
-          ) : null}
-        </View>
-        {starters && <Starters starters={starters} onSelect={addStarter} />}
-      </ScrollView>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, isKeyboardVisible && styles.contentAboveKeyboard]}
+    >
+      <View style={[styles.header, !showsStarters && styles.headerWithoutStarters]}>
+        {isKeyboardVisible ? (
+          <CompactQuestion question={question} lineCount={isShortWindow ? 2 : 3} />
+        ) : (
+          <FullQuestion eyebrow={eyebrow} question={question} reassurance={reassurance} />
+        )}
+        {showsStarters && <Starters starters={starters} onSelect={addStarter} />}
+      </View>
       {wasChangeRefused && (
         <Notice icon={CircleAlert} accent="orange" message={LIMIT_MESSAGE} style={styles.notice} />
       )}
-      <Card style={styles.card}>
+      <Card style={[styles.card, isKeyboardVisible && styles.cardAboveKeyboard]}>
         <ThemedTextInput
-          ref={inputRef}
+          {...inputProps}
           aria-label="Entry text"
           placeholder="Start anywhere…"
           variant="entry"
           multiline
           autoFocus={autoFocus}
           value={text}
-          selection={requestedSelection}
           onChangeText={changeText}
-          onSelectionChange={trackSelection}
           style={styles.input}
         />
       </Card>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1 },
-  header: { flexGrow: 0 },
-  headerContent: { paddingHorizontal: SPACING.gutter, paddingTop: 4 },
-  texts: { gap: 8 },
-  textsWithoutStarters: { marginBottom: SPACING.gap },
+  // The bottom padding keeps the card's shadow inside the scroll view.
+  content: { flexGrow: 1, paddingTop: 4, paddingBottom: 6 },
+  contentAboveKeyboard: { flex: 1 },
+  header: { flexShrink: 1, paddingHorizontal: SPACING.gutter, overflow: 'hidden' },
+  headerWithoutStarters: { marginBottom: SPACING.gap },
+  fullQuestion: { gap: 8 },
   notice: { marginHorizontal: SPACING.gutter, marginBottom: 8 },
   card: {
-    flex: 1,
-    minHeight: '45%',
+    flexGrow: 1,
+    minHeight: 140,
     marginHorizontal: SPACING.gutter,
-    padding: 0,
-    paddingVertical: 10,
     borderRadius: RADII.input,
   },
-  input: { flex: 1, paddingHorizontal: SPACING.gutter, paddingTop: 8, paddingBottom: 8 },
+  cardAboveKeyboard: { minHeight: 64 },
+  // Absolute, so that the length of the text does not affect the height of the card.
+  input: {
+    position: 'absolute',
+    top: 10,
+    right: 0,
+    bottom: 10,
+    left: 0,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: 8,
+    paddingBottom: 8,
+  },
 });
