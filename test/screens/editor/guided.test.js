@@ -3,7 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { getContentItem } from '../../../src/data/content';
 import { press, renderApp } from '../../renderApp';
 import { buildEntry } from '../../support/seedData';
-import { getInput, openFromJournal, openStoredEntry, readEntries, typeText } from './helpers';
+import { pressAfterDelay } from '../pressAfterDelay';
+import {
+  getInput,
+  openFromJournal,
+  openStoredEntry,
+  readEntries,
+  selectMenuItem,
+  typeText,
+} from './helpers';
 
 const GUIDE = getContentItem('guided-three-good-things');
 const QUESTIONS = GUIDE.steps.map((step) => step.question);
@@ -31,25 +39,46 @@ describe('guided journal', () => {
     const app = await openIntroduction();
     await press('Start');
     await typeText('Toast');
-    await press('Next');
-    await press('Skip');
+    await pressAfterDelay('Next');
+    await pressAfterDelay('Skip');
     await typeText('A walk');
-    await press('Finish');
-    await press('Good', 'radio');
+    await pressAfterDelay('Finish');
+    await pressAfterDelay('Good', 'radio');
     await press('Done');
     const { answers } = buildGuidedEntry(['Toast', '', 'A walk']);
     expect(readEntries(app)).toMatchObject([{ answers, mood: 4, isComplete: true }]);
   });
 
+  test('a double tap on Next advances one step', async () => {
+    await openStoredEntry(buildGuidedEntry(['Toast']));
+    await pressAfterDelay('Next');
+    await press('Skip');
+    expect(screen.getByText(QUESTIONS[1])).toBeOnTheScreen();
+  });
+
+  test('a double tap on Finish stays on the completion screen', async () => {
+    await openStoredEntry(buildGuidedEntry(['Toast'], { stepIndex: 2 }));
+    await pressAfterDelay('Finish');
+    await press('Done');
+    expect(screen.getByText('That’s written down')).toBeOnTheScreen();
+  });
+
+  test('an unfinished entry can be deleted from its menu', async () => {
+    const app = await openStoredEntry(buildGuidedEntry(['Toast']));
+    await selectMenuItem('Delete entry');
+    await press('Delete');
+    expect(readEntries(app)).toEqual([]);
+  });
+
   test('Back shows the earlier answer', async () => {
     await openStoredEntry(buildGuidedEntry(['Toast'], { stepIndex: 1 }));
-    await press('Back');
+    await pressAfterDelay('Back');
     expect(getInput()).toHaveDisplayValue('Toast');
   });
 
   test('resumes at the step where it was left, after a relaunch', async () => {
     const app = await openStoredEntry(buildGuidedEntry(['Toast']));
-    await press('Next');
+    await pressAfterDelay('Next');
     await typeText('Half a thou');
     await press('Close');
     await app.relaunch();
@@ -66,7 +95,7 @@ describe('guided journal', () => {
 
   test('leaves no record when every step is skipped', async () => {
     const app = await openIntroduction();
-    for (const label of ['Start', 'Skip', 'Skip', 'Finish', 'Done']) await press(label);
+    for (const label of ['Start', 'Skip', 'Skip', 'Finish', 'Done']) await pressAfterDelay(label);
     expect(readEntries(app)).toEqual([]);
   });
 

@@ -1,19 +1,29 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import Star from 'lucide-react-native/icons/star';
-import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
 
 import { useConfirm } from '../../../components/ConfirmProvider';
+import { DateTimeDialog } from '../../../components/DateTimeDialog';
 import { MenuButton } from '../../../components/MenuButton';
+import { formatDay, parseDay } from '../../../domain/dates';
 import { useGoBack } from '../../../hooks/useGoBack';
+import { useServices } from '../../../hooks/useServices';
+import { DELETE_ITEM, getStarItem } from '../menuItems';
 import { useDeleteEntry } from '../useDeleteEntry';
 
 /** `draft` is the result of `useEntryDraft`. */
-export function EntryMenu({ draft, onChangeDate }) {
+export function EntryMenu({ draft }) {
   const { entry, storedEntry, changeEntry, discardDraft } = draft;
+  const { clock } = useServices();
   const goBack = useGoBack();
   const confirm = useConfirm();
   const { confirmDeletion, deleteEntry } = useDeleteEntry();
+  const [isPickingDate, setIsPickingDate] = useState(false);
+
+  function changeDate(date) {
+    setIsPickingDate(false);
+    changeEntry({ entryDate: formatDay(date) });
+  }
 
   async function revertText() {
     const isConfirmed = await confirm({
@@ -34,12 +44,10 @@ export function EntryMenu({ draft, onChangeDate }) {
 
   const items = [
     {
-      icon: Star,
-      accent: 'orange',
-      label: entry.isStarred ? 'Remove star' : 'Star this entry',
+      ...getStarItem(entry.isStarred),
       onPress: () => changeEntry({ isStarred: !entry.isStarred }),
     },
-    { icon: Calendar, label: 'Change date', onPress: onChangeDate },
+    { icon: Calendar, label: 'Change date', onPress: () => setIsPickingDate(true) },
     storedEntry && {
       icon: Undo2,
       accent: 'violet',
@@ -47,7 +55,21 @@ export function EntryMenu({ draft, onChangeDate }) {
       disabled: entry.text === storedEntry.text && entry.answers === storedEntry.answers,
       onPress: revertText,
     },
-    { icon: Trash, label: 'Delete entry', isDestructive: true, onPress: deleteDraft },
+    { ...DELETE_ITEM, onPress: deleteDraft },
   ];
-  return <MenuButton title="This entry" variant="surface" items={items.filter(Boolean)} />;
+  return (
+    <>
+      <MenuButton title="This entry" variant="surface" items={items.filter(Boolean)} />
+      {isPickingDate && (
+        <DateTimeDialog
+          title="Change date"
+          mode="date"
+          value={parseDay(entry.entryDate)}
+          maximumDate={new Date(clock.now())}
+          onConfirm={changeDate}
+          onCancel={() => setIsPickingDate(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { ExerciseScreen } from '../../../components/ExerciseScreen';
 import { Footer } from '../../../components/Footer';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -8,8 +9,10 @@ import { SaveStatus } from '../../../components/SaveStatus';
 import { StepFooter } from '../../../components/StepFooter';
 import { Text } from '../../../components/Text';
 import { getEntryTitle } from '../../../domain/journalEntry';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { SPACING } from '../../../theme/layout';
 import { EntryCounter, isNearLimit } from '../editor/EntryCounter';
+import { EntryMenu } from '../editor/EntryMenu';
 import { WritingArea } from '../editor/WritingArea';
 
 function getNextLabel(answerText, isLastStep) {
@@ -26,6 +29,7 @@ export function GuidedStep({ draft, guide, stepIndex, onFinish }) {
   const stepLabel = `Step ${stepIndex + 1} of ${entry.answers.length}`;
   const isLastStep = stepIndex === entry.answers.length - 1;
   const percent = Math.round(((stepIndex + 1) / entry.answers.length) * 100);
+  useAnnouncement(`${stepLabel}. ${question}`);
 
   function changeAnswer(nextText) {
     const answers = entry.answers.map((answer, index) =>
@@ -38,6 +42,7 @@ export function GuidedStep({ draft, guide, stepIndex, onFinish }) {
     <ExerciseScreen
       isClose
       center={<SaveStatus status={draft.saveStatus} onRetry={draft.saveNow} />}
+      actions={<EntryMenu draft={draft} />}
     >
       <ProgressBar percent={percent} label={stepLabel} style={styles.progress} />
       <WritingArea
@@ -64,11 +69,13 @@ export function GuidedStep({ draft, guide, stepIndex, onFinish }) {
           <Button label="Back to my answers" onPress={onFinish} />
         </Footer>
       ) : (
-        <StepFooter
-          nextLabel={getNextLabel(text, isLastStep)}
-          onBack={stepIndex > 0 ? () => changeEntry({ stepIndex: stepIndex - 1 }) : undefined}
-          onNext={isLastStep ? onFinish : () => changeEntry({ stepIndex: stepIndex + 1 })}
-        />
+        <DoubleTapGuard stepIndex={stepIndex}>
+          <StepFooter
+            nextLabel={getNextLabel(text, isLastStep)}
+            onBack={stepIndex > 0 ? () => changeEntry({ stepIndex: stepIndex - 1 }) : undefined}
+            onNext={isLastStep ? onFinish : () => changeEntry({ stepIndex: stepIndex + 1 })}
+          />
+        </DoubleTapGuard>
       )}
     </ExerciseScreen>
   );

@@ -12,8 +12,8 @@ import { getMoodLabel } from '../../../domain/moods';
 import { RADII, SPACING } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { MAX_CHROME_FONT_SCALE } from '../../../theme/typography';
+import { DELETE_ITEM, getStarItem } from '../menuItems';
 import { HighlightedText } from './HighlightedText';
-import { getStarActionLabel } from './useEntryActions';
 
 const NO_TEXT_PREVIEW = 'No words this time';
 
@@ -39,8 +39,8 @@ export const EntryRow = memo(function EntryRow({ terms, actions, ...summary }) {
     <Card
       aria-label={formatRowLabel(summary)}
       accessibilityActions={[
-        { name: 'toggleStar', label: getStarActionLabel(isStarred) },
-        { name: 'requestDeletion', label: 'Delete entry' },
+        { name: 'toggleStar', label: getStarItem(isStarred).label },
+        { name: 'requestDeletion', label: DELETE_ITEM.label },
       ]}
       onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName](id)}
       onPress={() => actions.openEntry(id)}

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useStores } from '../../../hooks/useStores';
 import { getEntryRoute } from '../../../navigation/contentRoute';
 import { useDeleteEntry } from '../useDeleteEntry';
-
-export function getStarActionLabel(isStarred) {
-  return isStarred ? 'Remove star' : 'Star this entry';
-}
 
 /**
  * Returns `actions`, which take an entry id and keep their identity so that rows stay memoised,
@@ -17,12 +13,7 @@ export function useEntryActions() {
   const navigation = useNavigation();
   const { journal } = useStores();
   const [menuEntry, setMenuEntry] = useState(null);
-  const deletion = useDeleteEntry();
-  // `useDeleteEntry` returns new functions on each render.
-  const deletionRef = useRef(deletion);
-  useEffect(() => {
-    deletionRef.current = deletion;
-  });
+  const { confirmDeletion, deleteEntry } = useDeleteEntry();
 
   const actions = useMemo(
     () => ({
@@ -37,12 +28,11 @@ export function useEntryActions() {
         journal.save({ ...entry, isStarred: !entry.isStarred });
       },
       async requestDeletion(id) {
-        const { confirmDeletion, deleteEntry } = deletionRef.current;
         const entry = journal.getRecord(id);
         if (await confirmDeletion()) deleteEntry(entry);
       },
     }),
-    [journal, navigation],
+    [journal, navigation, confirmDeletion, deleteEntry],
   );
 
   return { actions, menuEntry };
