@@ -11,10 +11,10 @@ const CARD_OVERLAP = 14;
  * Continues a `Screen`'s header with a title above `landscape`. It is the first child of a
  * `ScrollBody`, and the next child overlaps its bottom edge.
  */
-export function Hero({ eyebrow, title, subtitle, landscape, gradient }) {
+export function Hero({ eyebrow, title, subtitle, landscape, gradient, style }) {
   const { colors } = useTheme();
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, style]}>
       <HorizontalGradient colors={gradient ?? colors.headerGradient} style={styles.sky} />
       <View style={styles.texts}>
         {eyebrow ? (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createSampleEntries } from '../../dev/sampleData/entries';
@@ -7,6 +7,7 @@ import { createFakeServices } from '../fakes';
 import { createFakeLocale } from '../fakes/locale';
 import { enterText, press, renderApp } from '../renderApp';
 import { DAY_MS, NOW_MS, readStoredRecords } from '../support/seedData';
+import { pressAfterDelay } from './pressAfterDelay';
 
 function findShownPrompt() {
   return PROMPTS.find((prompt) => screen.queryByText(prompt.body));
@@ -23,12 +24,20 @@ describe('introduction', () => {
   test('says what Tarn is, that writing stays on the phone and that it is not therapy', async () => {
     await renderApp({ isFirstRun: true });
     expect(screen.getByText('Welcome to Tarn')).toBeOnTheScreen();
-    await press('Next');
+    await pressAfterDelay('Next');
     expect(screen.getByText('Your words stay with you')).toBeOnTheScreen();
-    await press('Next');
+    await pressAfterDelay('Next');
     expect(screen.getByText('Tarn isn’t therapy')).toBeOnTheScreen();
-    await press('Get started');
+    await pressAfterDelay('Get started');
     expect(screen.getByText('Good morning')).toBeOnTheScreen();
+  });
+
+  test('a swipe selects the page', async () => {
+    await renderApp({ isFirstRun: true });
+    fireEvent(screen.getByText('Welcome to Tarn'), 'momentumScrollEnd', {
+      nativeEvent: { contentOffset: { x: 390 }, layoutMeasurement: { width: 390 } },
+    });
+    expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
   });
 
   test('does not return after Skip and a relaunch', async () => {

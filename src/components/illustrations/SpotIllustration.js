@@ -3,13 +3,12 @@ import { memo } from 'react';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Canvas } from './Canvas';
 import { LakeBackdrop, MeadowBackdrop, SpotSky } from './spotBackdrops';
-import { Conversation, OfflineCloud, SleepingBubble, TwoFriends } from './spotChatSubjects';
+import { Conversation, OfflineCloud, SleepingBubble } from './spotChatSubjects';
 import {
   Backpack,
   BreathingSun,
   CareKit,
   FallenCairn,
-  MountainLake,
   Signpost,
   TrailMap,
 } from './spotExploreSubjects';
@@ -42,17 +41,15 @@ const SPOTS = {
   error: { Subject: FallenCairn, Backdrop: MeadowBackdrop, tone: 'orange', sunPosition: [62, 54] },
   lock: { Subject: Padlock, Backdrop: MeadowBackdrop, tone: 'blue', sunPosition: [152, 56] },
   backup: { Subject: ArchiveBox, Backdrop: MeadowBackdrop, tone: 'teal', sunPosition: [154, 54] },
-  welcome: { Subject: MountainLake, tone: 'blue', sunPosition: [144, 70] },
   privacy: {
     Subject: ShieldedPhone,
     Backdrop: MeadowBackdrop,
     tone: 'violet',
     sunPosition: [152, 62],
   },
-  support: { Subject: TwoFriends, Backdrop: MeadowBackdrop, tone: 'pink' },
 };
 
-/** A round vignette for empty, error and introduction screens. `name` is a key of SPOTS. */
+/** A round vignette for empty and error states. `name` is a key of SPOTS. */
 export const SpotIllustration = memo(function SpotIllustration({ name, size = 200 }) {
   const { isDark } = useTheme();
   const { Subject, Backdrop, tone, sunPosition } = SPOTS[name];
@@ -60,7 +57,7 @@ export const SpotIllustration = memo(function SpotIllustration({ name, size = 20
   return (
     <Canvas viewBox="0 0 200 200" width={size} height={size} style={{ borderRadius: size / 2 }}>
       <SpotSky palette={palette} isDark={isDark} sunPosition={sunPosition} />
-      {Backdrop && <Backdrop palette={palette} />}
+      <Backdrop palette={palette} />
       <Subject palette={palette} />
     </Canvas>
   );

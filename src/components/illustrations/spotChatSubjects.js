@@ -1,7 +1,7 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { Group, RoundedPath, Stroke } from './primitives';
-import { Cloud, Halo, Heart } from './shapes';
+import { Cloud, Heart } from './shapes';
 
 function SpeechBubble({ color, children, ...placement }) {
   return (
@@ -47,29 +47,6 @@ export function OfflineCloud({ palette }) {
       <Stroke d="M76 92q20-17 40 0m-32 9q12-10 24 0m-12 10v.1" color={palette.blue} width={5} />
       <Stroke d="M80 78l34 35" color={palette.paper} width={10} />
       <Stroke d="M80 78l34 35" color={palette.coral} width={4.5} />
-    </>
-  );
-}
-
-export function TwoFriends({ palette }) {
-  return (
-    <>
-      <Halo x={100} y={56} radius={14} color={palette.pink} />
-      <Heart x={100} y={57} scale={1.2} color={palette.pink} />
-      <Rect x={75} y={106} width={10} height={14} fill={palette.woodShade} />
-      <Circle cx={80} cy={97} r={14} fill={palette.woodShade} />
-      <Path d="M66 103c-12-30 40-30 28 0-7 9-21 9-28 0z" fill={palette.ink} />
-      <Path d="M57 160l2-26q2-19 21-19t21 19l2 26z" fill={palette.blue} />
-      <Path d="M100 160l1-22q2-18 19-18t20 18l2 22z" fill={palette.gold} />
-      <Circle cx={115} cy={105} r={13} fill={palette.skin} />
-      <Path
-        d="M103 104c-2-20 26-19 26 0 0 8 4 11 3 17-10 5-22 4-27-1 3-5-1-9-2-16z"
-        fill={palette.coralShade}
-      />
-      <Circle cx={137} cy={133} r={5} fill={palette.woodShade} />
-      <Stroke d="M92 126q18 16 39 9" color={palette.blueShade} width={10} />
-      <Rect x={44} y={154} width={112} height={14} rx={7} fill={palette.wood} />
-      <Stroke d="M56 160h28m14 3h20m10-4h14" color={palette.woodShade} width={1.5} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 
 import { Group, RoundedPath, Stroke } from './primitives';
-import { Birds, Flag, Flower, Halo, Heart, Peak, Pines, Ripples, Sailboat, Sprout } from './shapes';
+import { Flag, Flower, Halo, Heart, Pines, Sprout } from './shapes';
 
 export function Backpack({ palette }) {
   return (
@@ -106,31 +106,6 @@ export function TrailMap({ palette }) {
       <Circle cx={-38} cy={24} r={5} fill={palette.blue} />
       <Flag x={30} y={-14} scale={2} color={palette.coral} poleColor={palette.woodShade} />
     </Group>
-  );
-}
-
-export function MountainLake({ palette }) {
-  return (
-    <>
-      <Path d="M0 140v-30l22-16q5-3 10 0l70 40 62-38q5-3 10 0l26 18v26z" fill={palette.range} />
-      <Peak x={86} y={58} scale={1.2} palette={palette} />
-      <Path d="M0 142v-20q50-2 100 12 50-12 100-10v18z" fill={palette.hill} />
-      <Path d="M0 140h200v60H0z" fill={palette.ground} />
-      <Path d="M14 140h150l-72 44q-6 3-12 0z" fill={palette.peak} opacity={0.25} />
-      <Pines
-        trees={[
-          [18, 140, 30],
-          [33, 140, 40],
-          [48, 140, 22],
-          [170, 140, 22],
-          [183, 140, 30],
-        ]}
-        color={palette.tree}
-      />
-      <Ripples x={62} y={160} color={palette.snow} opacity={0.8} />
-      <Birds x={112} y={50} color={palette.metal} />
-      <Sailboat x={122} y={164} scale={1.1} color={palette.coral} sailColor={palette.paper} />
-    </>
   );
 }
 

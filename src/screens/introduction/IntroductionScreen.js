@@ -1,34 +1,17 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ExerciseScreen } from '../../components/ExerciseScreen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
+import { HeaderPill } from '../../components/HeaderPill';
+import { HelpButton } from '../../components/HelpButton';
 import { StepFooter } from '../../components/StepFooter';
+import { TopBar } from '../../components/TopBar';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSetting } from '../../hooks/useSetting';
 import { useTheme } from '../../theme/ThemeProvider';
-
-const PAGES = [
-  {
-    illustration: 'welcome',
-    title: 'Welcome to Tarn',
-    message:
-      'A quiet place to write things down, slow your breathing and learn what helps. It’s free, and there’s no account.',
-  },
-  {
-    illustration: 'privacy',
-    title: 'Your words stay with you',
-    message:
-      'What you write and draw stays on this phone. Only Chat uses the internet, and it asks you first.',
-  },
-  {
-    illustration: 'support',
-    title: 'Tarn isn’t therapy',
-    message:
-      'It can’t replace a doctor or counsellor. If things feel urgent, the lifebuoy at the top of every screen finds you a person to talk to.',
-  },
-];
+import { IntroductionPage } from './IntroductionPage';
+import { PAGES } from './pages';
 
 function PageIndicator({ pageIndex }) {
   const { colors } = useTheme();
@@ -55,28 +38,71 @@ function PageIndicator({ pageIndex }) {
 
 export function IntroductionScreen() {
   const [, setHasSeenIntroduction] = useSetting('hasSeenIntroduction');
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const pagerRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const [topBarLayout, setTopBarLayout] = useState({ width: 0, height: 0 });
+  const pageWidth = topBarLayout.width;
   const isLastPage = pageIndex === PAGES.length - 1;
   const finishIntroduction = () => setHasSeenIntroduction(true);
+  useAnnouncement(PAGES[pageIndex].title);
+
+  useEffect(() => {
+    pagerRef.current.scrollTo({ x: pageIndex * pageWidth, animated: !isMotionReduced });
+  }, [pageIndex, pageWidth, isMotionReduced]);
+
+  function selectSwipedPage({ nativeEvent }) {
+    setPageIndex(Math.round(nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width));
+  }
+
   return (
-    <ExerciseScreen
-      leading={<Button label="Skip" variant="surface" isCompact onPress={finishIntroduction} />}
-    >
-      <ScrollBody isAboveBar key={pageIndex}>
-        <EmptyState {...PAGES[pageIndex]} />
-      </ScrollBody>
+    <View style={styles.screen}>
+      <View
+        onLayout={({ nativeEvent }) => setTopBarLayout(nativeEvent.layout)}
+        style={styles.topBar}
+      >
+        <TopBar>
+          <HelpButton variant="pill" />
+          <HeaderPill label="Skip" onPress={finishIntroduction} />
+        </TopBar>
+      </View>
+      <ScrollView
+        ref={pagerRef}
+        horizontal
+        pagingEnabled
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        tabIndex={0}
+        onMomentumScrollEnd={selectSwipedPage}
+        style={{ backgroundColor: colors.headerGradient[0] }}
+      >
+        {PAGES.map((page, index) => (
+          <IntroductionPage
+            key={page.title}
+            page={page}
+            width={pageWidth}
+            topBarHeight={topBarLayout.height}
+            isCurrent={index === pageIndex}
+          />
+        ))}
+      </ScrollView>
       <PageIndicator pageIndex={pageIndex} />
-      <StepFooter
-        nextLabel={isLastPage ? 'Get started' : 'Next'}
-        onBack={pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined}
-        onNext={isLastPage ? finishIntroduction : () => setPageIndex(pageIndex + 1)}
-      />
-    </ExerciseScreen>
+      <DoubleTapGuard stepIndex={pageIndex}>
+        <StepFooter
+          nextLabel={isLastPage ? 'Get started' : 'Next'}
+          onBack={pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined}
+          onNext={isLastPage ? finishIntroduction : () => setPageIndex(pageIndex + 1)}
+        />
+      </DoubleTapGuard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingVertical: 8 },
+  screen: { flex: 1 },
+  topBar: { position: 'absolute', zIndex: 1, top: 0, right: 0, left: 0 },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingTop: 10 },
   dot: { width: 8, height: 8, borderRadius: 4, opacity: 0.3 },
   currentDot: { width: 24, opacity: 1 },
 });
