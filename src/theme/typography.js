@@ -25,5 +25,8 @@ export const TEXT_STYLES = {
   entryPreview: { fontFamily: serif, fontSize: 15, lineHeight: 22 },
 };
 
+/** The largest variants scale less than body text, as the platforms' own titles do. */
+export const MAX_FONT_SCALES = { display: 1.5, promptLarge: 1.5 };
+
 /** Caps the text scale in headers and the tab bar, whose height is fixed. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

@@ -18,14 +18,11 @@ import { useCaret } from './useCaret';
 
 const LIMIT_MESSAGE = `That didn’t fit: an entry holds up to ${formatNumber(MAX_ENTRY_LENGTH)} characters. Your text is unchanged.`;
 
-// At this scale the question is already larger than the entry text at 200%.
-const MAX_QUESTION_FONT_SCALE = 1.4;
-
 function FullQuestion({ eyebrow, question, reassurance }) {
   return (
     <View style={styles.fullQuestion}>
       {eyebrow}
-      <Text role="heading" variant="promptLarge" maxFontSizeMultiplier={MAX_QUESTION_FONT_SCALE}>
+      <Text role="heading" variant="promptLarge">
         {question}
       </Text>
       {reassurance ? <Text color="textSecondary">{reassurance}</Text> : null}
