@@ -7,6 +7,7 @@ import { advanceTime, enterText, press, renderApp } from '../../renderApp';
 import { NOW_MS } from '../../support/seedData';
 import { buildPractice, buildPracticeValue } from '../../support/skillData';
 import { buildProgress, buildProgressValue, EXAMS_XPEDITION_ID } from '../../support/xpeditionData';
+import { pressAfterDelay } from '../pressAfterDelay';
 
 const { itemIds: ITEM_IDS } = getXpedition(EXAMS_XPEDITION_ID);
 const ROW_NAME = /^Steady before exams/;
@@ -77,9 +78,9 @@ test('finishing a guided journal ticks it', async () => {
   await press(new RegExp(`^${guide.title}`));
   await press('Start');
   for (let stepIndex = 0; stepIndex < guide.steps.length; stepIndex += 1) {
-    await press(/^(Skip|Finish)/);
+    await pressAfterDelay(/^(Skip|Finish)/);
   }
-  await press('Done');
+  await pressAfterDelay('Done');
   expect(screen.getByText('1 of 8 done')).toBeOnTheScreen();
 });
 
