@@ -20,7 +20,7 @@ function formatResumeStep(entry) {
 }
 
 /**
- * Returns what a list row shows of `entry`, as primitives that a memoised row can compare.
+ * Returns what a list row shows of `entry`.
  * `preview` is short, and is the passage that matches `terms` when there is one.
  */
 export function summarizeEntry(entry, terms) {

@@ -1,6 +1,6 @@
 // Reading the text of a large journal takes longer than a keystroke may, so a scan reads it in
 // slices, and its caller yields to input and rendering between them.
-const SLICE_DURATION_MS = 15;
+const SLICE_DURATION_MS = 8;
 
 /** A scan collects `readItem(item)` for each of `items`, in order, and leaves out null. */
 export function createScan(items, readItem) {

@@ -14,6 +14,8 @@ function alignToCodePoint(text, index) {
  * `foldedIndex`. Each step folds half of the remaining range, so the total cost is linear.
  */
 function findSourceIndex(text, foldedIndex) {
+  // Folding keeps the length of most text.
+  if (foldText(text.slice(0, foldedIndex)).length === foldedIndex) return foldedIndex;
   let startIndex = 0;
   let endIndex = text.length;
   let foldedOffset = foldedIndex;

@@ -5,7 +5,6 @@ import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { useBodyStyle } from '../../../components/ScrollBody';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { formatMonth } from '../../../domain/dates';
-import { summarizeEntry } from '../../../domain/entrySummary';
 import { getMonth } from '../../../domain/journalCalendar';
 import { SPACING } from '../../../theme/layout';
 import { EntryRow } from './EntryRow';
@@ -32,7 +31,7 @@ export function EntryList({ entries, terms = NO_TERMS, hasMonthHeadings = false,
         {hasMonthHeadings && isFirstOfMonth(entries, index) && (
           <SectionHeading title={formatMonth(entry.entryDate)} />
         )}
-        <EntryRow {...summarizeEntry(entry, terms)} terms={terms} actions={actions} />
+        <EntryRow entry={entry} terms={terms} actions={actions} />
       </View>
     ),
     [entries, terms, hasMonthHeadings, actions],
@@ -44,7 +43,7 @@ export function EntryList({ entries, terms = NO_TERMS, hasMonthHeadings = false,
         data={entries}
         renderItem={renderEntry}
         initialNumToRender={7}
-        windowSize={5}
+        windowSize={3}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<View style={styles.header}>{header}</View>}

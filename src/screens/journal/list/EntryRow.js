@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { MoodFace } from '../../../components/illustrations/MoodFace';
 import { Text } from '../../../components/Text';
 import { formatWeekday, parseDay } from '../../../domain/dates';
+import { summarizeEntry } from '../../../domain/entrySummary';
 import { getMoodLabel } from '../../../domain/moods';
 import { RADII, SPACING } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -31,8 +32,33 @@ function formatRowLabel({ title, preview, entryDate, mood, isStarred, resumeStep
     .join(', ');
 }
 
-/** Takes the fields of `summarizeEntry`, and the `actions` of `useEntryActions`. */
-export const EntryRow = memo(function EntryRow({ terms, actions, ...summary }) {
+// Memoised, like `DateColumn`, because each search keystroke renders every row again.
+const Marks = memo(function Marks({ mood, isStarred }) {
+  if (mood === null && !isStarred) return null;
+  return (
+    <View style={styles.marks}>
+      {mood !== null && <MoodFace mood={mood} />}
+      {isStarred && <Icon icon={Star} size={18} color="orange" fill="star" />}
+    </View>
+  );
+});
+
+const DateColumn = memo(function DateColumn({ entryDate }) {
+  return (
+    <View style={styles.date}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        {formatWeekday(entryDate)}
+      </Text>
+      <Text variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        {Number(entryDate.slice(8))}
+      </Text>
+    </View>
+  );
+});
+
+/** `terms` are the search terms to mark, and `actions` come from `useEntryActions`. */
+export const EntryRow = memo(function EntryRow({ entry, terms, actions }) {
+  const summary = summarizeEntry(entry, terms);
   const { id, title, preview, entryDate, mood, isStarred, resumeStep } = summary;
   const { colors } = useTheme();
   return (
@@ -47,12 +73,7 @@ export const EntryRow = memo(function EntryRow({ terms, actions, ...summary }) {
       onLongPress={() => actions.openMenu(id)}
       style={styles.row}
     >
-      {(mood !== null || isStarred) && (
-        <View style={styles.marks}>
-          {mood !== null && <MoodFace mood={mood} />}
-          {isStarred && <Icon icon={Star} size={18} color="orange" fill="star" />}
-        </View>
-      )}
+      <Marks mood={mood} isStarred={isStarred} />
       <View style={styles.texts}>
         <HighlightedText text={title} terms={terms} variant="label" numberOfLines={2} />
         {preview ? (
@@ -72,14 +93,7 @@ export const EntryRow = memo(function EntryRow({ terms, actions, ...summary }) {
           </View>
         )}
       </View>
-      <View style={styles.date}>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          {formatWeekday(entryDate)}
-        </Text>
-        <Text variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          {Number(entryDate.slice(8))}
-        </Text>
-      </View>
+      <DateColumn entryDate={entryDate} />
     </Card>
   );
 });
