@@ -2,9 +2,10 @@ import { FAILURE_LABELS } from '../failures';
 import { createActions } from './actions';
 
 // In a phone-sized window the app fills the page and the panel is hidden. A text area grows with
-// its content, as a multiline input does on a phone.
+// its content, and the stroke in progress has a backing layer of its own, as they do on a phone.
 const PANEL_CSS = `
   textarea { field-sizing: content; }
+  [aria-label^='Drawing canvas'] { will-change: transform; }
   #dev-panel { display: none; }
   @media (min-width: 700px) {
     body { display: flex; justify-content: center; align-items: center; gap: 32px; background: #dbe2ec; }
