@@ -11,6 +11,7 @@ import { LoadErrorState, LoadingState, UnreadableNotice } from '../../../compone
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody, useBodyStyle } from '../../../components/ScrollBody';
+import { sortNewestFirst } from '../../../domain/records';
 import { useToday } from '../../../hooks/useNow';
 import { useStores } from '../../../hooks/useStores';
 import { useStoreWhileFocused } from '../../../hooks/useStoreWhileFocused';
@@ -52,10 +53,7 @@ export function SketchbookScreen() {
   const imageQueue = useImageQueue(recordsById);
   const { nextSketch } = imageQueue;
   const bodyStyle = useBodyStyle({ extraBottomPadding: FLOATING_BUTTON_CLEARANCE });
-  const sortedSketches = useMemo(
-    () => [...recordsById.values()].sort((first, second) => (first.id < second.id ? 1 : -1)),
-    [recordsById],
-  );
+  const sortedSketches = useMemo(() => sortNewestFirst(recordsById), [recordsById]);
 
   useEffect(() => {
     sketches.loadFirstBatch();
