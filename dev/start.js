@@ -6,6 +6,9 @@ const { readDeveloperModel } = require('./emulators/developerModel');
 const { runNodeScript } = require('./emulators/runNodeScript');
 const { createShutdownSignal } = require('./emulators/shutdownSignal');
 
+// Tarn uses no Expo account or service, so the CLI needs no network.
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 const expoArguments = process.argv.slice(2);
 const signal = createShutdownSignal();
 
@@ -37,7 +40,7 @@ async function runDevServers() {
     process.exitCode = await runNodeScript(
       require.resolve('expo/bin/cli'),
       ['start', __dirname, ...expoArguments],
-      { env: { EXPO_PUBLIC_CHAT_EMULATOR: backend ? 'on' : 'off' }, signal },
+      { env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_CHAT_EMULATOR: backend ? 'on' : 'off' }, signal },
     );
   } finally {
     await backend?.stop();
