@@ -8,9 +8,9 @@ const PANEL_CSS = `
   [aria-label^='Drawing canvas'] { will-change: transform; }
   #dev-panel { display: none; }
   @media (min-width: 700px) {
-    body { display: flex; justify-content: center; align-items: center; gap: 32px; background: #dbe2ec; }
-    #root { flex: none; width: 390px; max-height: 844px; overflow: hidden; border-radius: 16px; }
-    #dev-panel { display: grid; gap: 10px; font: 14px system-ui; color: #14263b; }
+    body { display: flex; justify-content: center; align-items: center; gap: 32px; }
+    #root { flex: none; width: 390px; max-height: 844px; overflow: hidden; border-radius: 16px; box-shadow: 0 0 0 1px #8896; }
+    #dev-panel { display: grid; gap: 10px; font: 14px system-ui; padding: 16px; border-radius: 16px; background: #fff; color: #14263b; }
   }`;
 
 function createElement(tagName, properties, ...children) {
