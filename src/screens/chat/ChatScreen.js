@@ -40,7 +40,7 @@ function ChatMenu() {
   }
 
   const items = [{ icon: Trash, label: 'Clear chat', isDestructive: true, onPress: clearChat }];
-  return <MenuButton title="Chat options" items={items} />;
+  return <MenuButton title="This chat" items={items} />;
 }
 
 function ChatBody() {

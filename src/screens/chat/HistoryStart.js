@@ -41,5 +41,5 @@ export function HistoryStart({ isEmpty }) {
 
 const styles = StyleSheet.create({
   start: { gap: SPACING.gap },
-  illustration: { alignItems: 'center' },
+  illustration: { alignItems: 'center', paddingVertical: SPACING.gap },
 });

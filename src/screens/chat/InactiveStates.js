@@ -12,7 +12,7 @@ function InactiveState({ title, reason, secondaryLabel, secondaryRoute }) {
       <EmptyState
         illustration="chatOff"
         title={title}
-        message={`${reason} Self-Interview can help you find where to start.`}
+        message={`${reason}\nSelf-Interview can help you find where to start.`}
       >
         <Button label="Try Self-Interview" onPress={() => navigation.navigate(ROUTES.interview)} />
         <Button
@@ -40,7 +40,7 @@ export function ChatUnavailableState() {
   return (
     <InactiveState
       title="Chat is unavailable"
-      reason="This version of Tarn doesn’t include Chat."
+      reason="This version doesn’t include Chat."
       secondaryLabel="Explore Tarn"
       secondaryRoute={ROUTES.explore}
     />

@@ -37,7 +37,13 @@ function HistoryStatus({ status, isEmpty, onRetry }) {
     return <LoadErrorState title="Your results couldn’t be loaded" onRetry={onRetry} />;
   }
   if (!isEmpty) return null;
-  return <Text color="textSecondary">Results you save will be kept here.</Text>;
+  return (
+    <Card>
+      <Text color="textSecondary" align="center">
+        Results you save will be kept here.
+      </Text>
+    </Card>
+  );
 }
 
 export function InterviewScreen({ navigation }) {

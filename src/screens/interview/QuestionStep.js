@@ -42,7 +42,7 @@ export function QuestionStep({ questionIndex, selectedIndexes, onChange, onNavig
           {question.text}
         </Text>
         <Text color="textSecondary" style={styles.hint}>
-          {question.multi ? 'Choose all that fit.' : 'Choose the closest one.'}
+          {question.multi ? 'Choose all that fit.' : 'Choose one.'}
         </Text>
         <View
           role={question.multi ? 'group' : 'radiogroup'}

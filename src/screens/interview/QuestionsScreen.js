@@ -11,7 +11,7 @@ import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 const LEAVE_CONFIRMATION = {
   icon: Signpost,
-  title: 'Leave the Self-Interview?',
+  title: 'Leave this interview?',
   message: 'Your answers so far won’t be kept.',
   confirmLabel: 'Leave',
   cancelLabel: 'Keep going',

@@ -40,7 +40,7 @@ export function SkillsScreen({ route }) {
     <EmptyState
       illustration="search"
       title="No skills match both"
-      message="This topic’s skills take other approaches."
+      message="Try another topic or approach."
     >
       <Button label="Show all approaches" variant="secondary" onPress={() => setApproach(null)} />
     </EmptyState>

@@ -16,7 +16,7 @@ import { useStores } from '../../hooks/useStores';
 const DELETE_CONFIRMATION = {
   icon: Trash,
   title: 'Delete this tool?',
-  message: 'You wrote this one, so it will be removed from this phone, and from your Backpack.',
+  message: 'It will be removed from this phone and from your Backpack.',
   confirmLabel: 'Delete',
   isDestructive: true,
 };

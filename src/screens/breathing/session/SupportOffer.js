@@ -31,7 +31,7 @@ export function SupportOffer() {
       )}
       <RowCard
         icon={LifeBuoy}
-        accent="blue"
+        accent="orange"
         title="Crisis Help"
         caption="Talk to someone now"
         onPress={openCrisisHelp}
