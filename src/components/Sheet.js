@@ -18,7 +18,8 @@ function SheetHandle() {
 
 function SheetBackground({ style }) {
   const { colors } = useTheme();
-  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+  const colorStyle = { backgroundColor: colors.background, borderColor: colors.border };
+  return <View style={[style, styles.background, colorStyle]} />;
 }
 
 /**
@@ -73,7 +74,13 @@ export function Sheet({ title, action, onClose, renderList, children }) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  // The border separates the sheet from the scrim in the dark theme.
+  background: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -1,6 +1,7 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -11,6 +12,7 @@ import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { hasActiveFilters, NO_FILTERS } from '../../../domain/entrySearch';
 import { formatCount } from '../../../domain/formatting';
+import { SPACING } from '../../../theme/layout';
 import { BackupSuggestion } from '../BackupSuggestion';
 import { ActiveFilters } from './ActiveFilters';
 import { EntryList } from './EntryList';
@@ -20,16 +22,18 @@ import { useEntrySearch } from './useEntrySearch';
 
 function NoMatchState({ hasFilters, onClearFilters }) {
   return (
-    <EmptyState
-      isCompact
-      illustration="search"
-      title="No entries match"
-      message={hasFilters ? 'Try it with fewer filters.' : 'Try fewer words, or different ones.'}
-    >
-      {hasFilters && (
-        <Button label="Clear filters" variant="secondary" isCompact onPress={onClearFilters} />
-      )}
-    </EmptyState>
+    <View style={styles.noMatch}>
+      <EmptyState
+        isCompact
+        illustration="search"
+        title="No entries match"
+        message={hasFilters ? 'Try it with fewer filters.' : 'Try fewer words, or different ones.'}
+      >
+        {hasFilters && (
+          <Button label="Clear filters" variant="secondary" isCompact onPress={onClearFilters} />
+        )}
+      </EmptyState>
+    </View>
   );
 }
 
@@ -101,3 +105,7 @@ export function EntriesView({ journal, onWrite }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  noMatch: { paddingTop: SPACING.card },
+});
