@@ -28,7 +28,7 @@ describe('introduction', () => {
     expect(screen.getByText('Your words stay with you')).toBeOnTheScreen();
     await pressAfterDelay('Next');
     expect(screen.getByText('Tarn isn’t therapy')).toBeOnTheScreen();
-    await pressAfterDelay('Get started');
+    await pressAfterDelay('Start');
     expect(screen.getByText('Good morning')).toBeOnTheScreen();
   });
 

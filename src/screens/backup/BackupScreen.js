@@ -44,7 +44,7 @@ function BackupOverview({ hasCode, lastBackupLabel, problem, onStart }) {
         <GroupRow
           icon={NotebookPen}
           label="All in one file"
-          caption="Your journal, sketches, tools, progress and chat."
+          caption="Your journal, sketches, chats, tools and progress."
         />
         <GroupRow
           icon={KeyRound}

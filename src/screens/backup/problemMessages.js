@@ -6,7 +6,7 @@ export const BACKUP_PROBLEM_MESSAGES = {
     'Your data couldn’t be read, so no backup was made. Try again, or restart your phone first.',
   tooLarge: `A backup holds up to ${MAX_BACKUP_MEGABYTES} MB, and yours would be larger. Sketches take the most room: save some to Photos, delete them here and try again.`,
   fileWriteFailed:
-    'The backup couldn’t be saved there. That place may be full or read-only, so try another folder.',
+    'The backup couldn’t be saved there. That folder may be full or read-only, so try another.',
   verificationFailed:
     'The saved file didn’t pass our check, so don’t rely on it. Try again in another folder.',
   unexpected: 'Something went wrong, so no backup was made. Please try again.',

@@ -90,7 +90,7 @@ export function IntroductionScreen() {
       <PageIndicator pageIndex={pageIndex} />
       <DoubleTapGuard stepIndex={pageIndex}>
         <StepFooter
-          nextLabel={isLastPage ? 'Get started' : 'Next'}
+          nextLabel={isLastPage ? 'Start' : 'Next'}
           onBack={pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined}
           onNext={isLastPage ? finishIntroduction : () => setPageIndex(pageIndex + 1)}
         />

@@ -60,7 +60,7 @@ describe('guided journal', () => {
     await openStoredEntry(buildGuidedEntry(['Toast'], { stepIndex: 2 }));
     await pressAfterDelay('Finish');
     await press('Done');
-    expect(screen.getByText('That’s written down')).toBeOnTheScreen();
+    expect(screen.getByText('Time well spent')).toBeOnTheScreen();
   });
 
   test('an unfinished entry can be deleted from its menu', async () => {

@@ -25,7 +25,7 @@ export function GuidedCompletion({ draft, guide, onReview, onDone }) {
         <ScrollBody isAboveBar>
           <Completion
             icon={Check}
-            title={hasAnswers ? 'That’s written down' : 'That’s the last step'}
+            title={hasAnswers ? 'Time well spent' : 'That’s the last step'}
             message={hasAnswers ? guide?.closing : 'Just thinking it through counts too.'}
           >
             <Card style={styles.moodCard}>
