@@ -1,8 +1,7 @@
 import { formatMinutes } from '../domain/formatting';
 import { isCustomTool, TOOL_CATEGORY_LABELS } from '../domain/tools';
 import { CONTENT_ICONS } from './contentIcons';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { preventLineBreaks } from './preventLineBreaks';
 
 const TYPE_APPEARANCES = {
   skill: { label: 'Skill', iconName: 'sprout', accent: 'green' },
@@ -41,7 +40,7 @@ export function getContentAppearance(item) {
 /** Returns `{ icon, accent, caption }` by category, for a list of bundled and custom tools. */
 export function getToolAppearance(tool) {
   if (isCustomTool(tool)) return CUSTOM_TOOL_APPEARANCE;
-  const duration = formatMinutes(tool.durationSec).replace(' ', NO_BREAK_SPACE);
+  const duration = preventLineBreaks(formatMinutes(tool.durationSec));
   return {
     icon: CONTENT_ICONS[tool.icon],
     accent: TOOL_CATEGORY_ACCENTS[tool.category],

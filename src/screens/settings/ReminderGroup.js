@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { DateTimeDialog } from '../../components/DateTimeDialog';
 import { Notice } from '../../components/Notice';
+import { preventLineBreaks } from '../../components/preventLineBreaks';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { formatTime } from '../../domain/dates';
@@ -56,7 +57,7 @@ export function ReminderGroup() {
             icon={Clock}
             accent="orange"
             label="Time"
-            caption={`Every day at ${formatTime(reminderDate, locale.uses24HourClock())}`}
+            caption={`Every day at ${preventLineBreaks(formatTime(reminderDate, locale.uses24HourClock()))}`}
             onPress={() => setIsPickingTime(true)}
           />
         )}

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { ExerciseScreen } from '../../../components/ExerciseScreen';
 import { Footer } from '../../../components/Footer';
+import { preventLineBreaks } from '../../../components/preventLineBreaks';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SaveStatus } from '../../../components/SaveStatus';
 import { StepFooter } from '../../../components/StepFooter';
@@ -49,7 +50,7 @@ export function GuidedStep({ draft, guide, stepIndex, onFinish }) {
         key={stepIndex}
         eyebrow={
           <Text variant="captionStrong" color="blue">
-            {getEntryTitle(entry)} · {stepLabel}
+            {getEntryTitle(entry)} · {preventLineBreaks(stepLabel)}
           </Text>
         }
         question={question}

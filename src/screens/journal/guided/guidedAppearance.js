@@ -1,4 +1,5 @@
 import { CONTENT_ICONS } from '../../../components/contentIcons';
+import { preventLineBreaks } from '../../../components/preventLineBreaks';
 import { formatCount, formatMinutes } from '../../../domain/formatting';
 
 const TOPIC_ACCENTS = {
@@ -17,6 +18,8 @@ export function getGuidedAppearance({ icon, topics, steps, durationSec }) {
   return {
     icon: CONTENT_ICONS[icon],
     accent: TOPIC_ACCENTS[topics[0]],
-    caption: `${formatCount(steps.length, 'step')} · ${formatMinutes(durationSec)}`,
+    caption: [formatCount(steps.length, 'step'), formatMinutes(durationSec)]
+      .map(preventLineBreaks)
+      .join(' · '),
   };
 }
