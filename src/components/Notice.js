@@ -33,5 +33,5 @@ export function Notice({ icon, accent = 'blue', message, actions = [], style }) 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.gap, padding: 14, borderRadius: RADII.card },
   content: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 24, marginBottom: -10 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 24, marginBottom: -6 },
 });
