@@ -41,7 +41,9 @@ describe('removeAll', () => {
   test('removes 5,000 messages with one storage call', async () => {
     const app = await launchWithMessages(5000);
     await app.chatMessages.removeAll();
-    const writes = app.services.storage.calls.filter(({ method }) => WRITE_METHODS.includes(method));
+    const writes = app.services.storage.calls.filter(({ method }) =>
+      WRITE_METHODS.includes(method),
+    );
     expect(writes.map(({ keys }) => keys.length)).toEqual([5000]);
   });
 
