@@ -57,7 +57,7 @@ describe('advanceScan', () => {
   function createSlowScan() {
     let nowMs = 0;
     const scan = createScan([1, 2, 3, 4], (number) => {
-      nowMs += 10;
+      nowMs += 5;
       return number % 2 === 0 ? number : null;
     });
     return { scan, clock: { now: () => nowMs } };
