@@ -1,5 +1,6 @@
 import { getContentItem } from '../data/content';
 import { formatDay } from './dates';
+import { compareNewestFirst } from './records';
 import { isBoolean, isDay, isOptionalRating, isString, isTimestamp } from './validation';
 
 export const MAX_ENTRY_LENGTH = 20_000;
@@ -77,5 +78,5 @@ export function isEmptyEntry(entry) {
 /** Orders entries by `entryDate`, then by id, newest first. */
 export function compareEntries(first, second) {
   if (first.entryDate !== second.entryDate) return first.entryDate < second.entryDate ? 1 : -1;
-  return first.id < second.id ? 1 : -1;
+  return compareNewestFirst(first, second);
 }

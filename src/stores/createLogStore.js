@@ -1,14 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { compareNewestFirst } from '../domain/records';
 import { isString, isTimestamp } from '../domain/validation';
 import { createKeyStore } from './createValueStore';
 import { getTimestamp } from './timestamps';
 
 const EMPTY_MONTH = { events: [] };
-
-function compareNewestFirst(first, second) {
-  return first.id < second.id ? 1 : -1;
-}
 
 function mergeMonths(localMonth, backupMonth) {
   const events = [...backupMonth.events, ...localMonth.events];
