@@ -6,7 +6,7 @@ import { createValueStore } from './createValueStore';
 
 /** The pattern and round count that were last chosen in the Breathing Room. */
 function createBreathingChoiceStore(dependencies) {
-  const store = createValueStore(
+  return createValueStore(
     {
       name: 'breathingChoice',
       defaultValue: { patternId: EVEN_BREATHING_ID, rounds: DEFAULT_ROUNDS },
@@ -14,7 +14,6 @@ function createBreathingChoiceStore(dependencies) {
     },
     dependencies,
   );
-  return { ...store, change: (fields) => store.update((choice) => ({ ...choice, ...fields })) };
 }
 
 export function createBreathingStores(dependencies) {

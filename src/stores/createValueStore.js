@@ -99,5 +99,10 @@ export function createKeyStore({ collection, id, defaultValue }, { persistence, 
     if (item) applyRecord(item.record, null);
   });
 
-  return { ...store, load, update, getValue: () => store.getState().value };
+  /** Updates only `fields`. */
+  function change(fields) {
+    return update((value) => ({ ...value, ...fields }));
+  }
+
+  return { ...store, load, update, change, getValue: () => store.getState().value };
 }

@@ -43,5 +43,5 @@ export function createSettingsStore(dependencies) {
     }
   });
 
-  return { ...store, change: (fields) => store.update((settings) => ({ ...settings, ...fields })) };
+  return store;
 }
