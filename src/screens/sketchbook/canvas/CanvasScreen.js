@@ -1,12 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ExerciseScreen } from '../../../components/ExerciseScreen';
 import { Notice } from '../../../components/Notice';
 import { SaveStatus } from '../../../components/SaveStatus';
 import { Text } from '../../../components/Text';
 import { BRUSH_SIZES, getRemainingPointCount, INKS } from '../../../domain/sketch';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { FLOATING_SHADOW, SPACING } from '../../../theme/layout';
 import { MAX_CHROME_FONT_SCALE } from '../../../theme/typography';
 import { ImageWriter } from '../ImageWriter';
@@ -18,8 +19,6 @@ import { usePhotoExport } from './usePhotoExport';
 import { useSketchDraft } from './useSketchDraft';
 
 const DEFAULT_BRUSH = { isEraser: false, ink: INKS[0], size: BRUSH_SIZES[1] };
-// Below this height the brush panel opens on demand, which leaves its space to the paper.
-const SHORT_WINDOW_HEIGHT = 700;
 
 function CanvasStatus({ draft, isExporting }) {
   if (!isExporting && draft.saveStatus !== 'idle') {
@@ -42,7 +41,8 @@ export function CanvasScreen({ route }) {
   const { exportedSketch, startExport, finishExport } = usePhotoExport(draft);
   const [brush, setBrush] = useState(DEFAULT_BRUSH);
   const [isPanelExpanded, setIsPanelExpanded] = useState(false);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  // In a short window the brush panel opens on demand, which leaves its space to the paper.
+  const isShortWindow = useIsShortWindow();
   const isExporting = Boolean(exportedSketch);
 
   return (
