@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 /** The write starts after this delay, which leaves it time to finish within 2 s of the change. */
-const AUTOSAVE_DELAY_MS = 1500;
+export const AUTOSAVE_DELAY_MS = 1500;
 
 /**
  * Saves the latest draft a fixed time after its first unsaved change; further changes do not
